@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface Message {
+  text: string;
+  undo?: () => Promise<unknown>;
+}
+
+export interface DialogRequest {
+  title: string;
+  body: string;
+  confirmLabel: string;
+  /** Absent for a notice with a single button. */
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OpenDialog extends DialogRequest {
+  close(isConfirmed: boolean): void;
+}
+
+export interface FeedbackState {
+  message: Message | null;
+  dialog: OpenDialog | null;
+  showMessage(message: Message): void;
+  dismissMessage(): void;
+  /** Resolves to true if the user confirms. */
+  showDialog(request: DialogRequest): Promise<boolean>;
+}
+
+export function createFeedbackStore(): StoreApi<FeedbackState> {
+  return createStore((set, get) => ({
+    message: null,
+    dialog: null,
+    showMessage: (message) => set({ message }),
+    dismissMessage: () => set({ message: null }),
+
+    showDialog(request) {
+      get().dialog?.close(false);
+      return new Promise((resolve) => {
+        function close(isConfirmed: boolean): void {
+          set({ dialog: null });
+          resolve(isConfirmed);
+        }
+        set({ dialog: { ...request, close } });
+      });
+    },
+  }));
+}
