@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MessageBar } from '@/components/feedback/MessageBar';
+import { spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
+
+interface ScreenProps {
+  header: ReactNode;
+  /** True above the tab bar, which then provides the bottom safe area. */
+  isTab?: boolean;
+  floatingActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Lets the end of a list scroll clear of the message bar and the floating buttons. */
+export const LIST_END_PADDING = 144;
+
+export function Screen({
+  header,
+  isTab = false,
+  floatingActions,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      {children}
+      <View style={[styles.overlay, { bottom: isTab ? 0 : insets.bottom }]}>
+        {floatingActions}
+        <MessageBar />
+      </View>
+    </View>
+  );
+}
+
+export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = 80 + (screenProps.isTab ? 0 : insets.bottom);
+  return (
+    <Screen {...screenProps}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));
