@@ -1,0 +1,1 @@
+export { BoxesScreen as default } from '@/features/boxes/BoxesScreen';

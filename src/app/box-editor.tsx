@@ -1,0 +1,1 @@
+export { BoxEditorScreen as default } from '@/features/boxes/BoxEditorScreen';

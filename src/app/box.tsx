@@ -1,0 +1,1 @@
+export { BoxDetailScreen as default } from '@/features/boxes/BoxDetailScreen';

@@ -1,0 +1,1 @@
+export { ChecklistEntryScreen as default } from '@/features/checklist/ChecklistEntryScreen';

@@ -1,0 +1,1 @@
+export { HouseholdStepScreen as default } from '@/features/first-run/HouseholdStepScreen';

@@ -1,0 +1,1 @@
+export { LanguageStepScreen as default } from '@/features/first-run/LanguageStepScreen';

@@ -1,0 +1,1 @@
+export { WarningWindowScreen as default } from '@/features/settings/DayCountScreens';
