@@ -26,16 +26,13 @@ interface StockFood extends Pick<
   'category' | 'size' | 'unit' | 'kcalPer100' | 'weightGrams'
 > {
   names: Record<Language, string>;
-  aliases: string;
+  aliases: Record<Language, string>;
 }
 
 const STOCK_FOODS = stockFoodRecords as StockFood[];
 const MAX_SUGGESTION_COUNT = 4;
 
 const getItemNameText = createSearchTextCache<Item>((item) => item.name);
-const getStockFoodText = createSearchTextCache<StockFood>(
-  ({ names, aliases }) => `${names.en} ${names.de} ${aliases}`,
-);
 
 /** Returns the user's own products, then built-in foods, in which `query` starts a word. */
 export function findSuggestions(
@@ -65,7 +62,11 @@ export function findSuggestions(
 
 /** Foods whose displayed name starts with `prefix` precede matches on later words and aliases. */
 function findStockFoods(prefix: string, language: Language): StockFood[] {
-  const matches = STOCK_FOODS.filter((food) => hasWordPrefix(getStockFoodText(food), prefix));
+  const matches = STOCK_FOODS.filter(({ names, aliases }) =>
+    getSpellings(`${names[language]} ${aliases[language]}`).some((text) =>
+      hasWordPrefix(text, prefix),
+    ),
+  );
   const getRank = (food: StockFood): number => {
     if (getSpellings(food.names[language]).some((name) => name.startsWith(prefix))) return 0;
     // "water" should offer drinking water before "Tuna in water".

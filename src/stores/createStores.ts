@@ -8,6 +8,7 @@ import { createI18n } from '@/i18n/createI18n';
 import type { Services } from '@/services/services';
 
 import { createChecklistStore, type ChecklistState } from './checklistStore';
+import { createCooldown, type Cooldown } from './cooldown';
 import { createDataStore, type DataState } from './dataStore';
 import { createFeedbackStore, type FeedbackState } from './feedbackStore';
 import { createInventoryStore, type InventoryState } from './inventoryStore';
@@ -27,7 +28,11 @@ export interface Stores {
   /** The filter of the Supplies tab, which Overview and reminder taps also set. */
   itemFilter: StoreApi<ItemFilter>;
   calendar: StoreApi<{ today: IsoDate }>;
+  /** Active just after an item is used up, when another row has moved under the user's finger. */
+  consumeCooldown: Cooldown;
 }
+
+const CONSUME_COOLDOWN_MS = 600;
 
 export function createStores(services: Services): Stores {
   const context = { services, database: createDatabase(services.openDatabase) };
@@ -43,6 +48,7 @@ export function createStores(services: Services): Stores {
     checklist: createChecklistStore(context),
     reminders: createReminderStore(context, { inventory, settings, i18n }),
     feedback: createFeedbackStore(),
+    consumeCooldown: createCooldown(CONSUME_COOLDOWN_MS),
     itemFilter: createStore(() => EMPTY_ITEM_FILTER),
     calendar: createStore(() => ({ today: formatIsoDate(services.clock.getNow()) })),
   };

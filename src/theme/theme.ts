@@ -1,27 +1,17 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 import { createTint, DARK_PALETTE, LIGHT_PALETTE, type ColorName, type Palette } from './palette';
-import { REGULAR_FONT, SEMIBOLD_FONT } from './typography';
+import { ENLARGED_FONT_SCALE } from './typography';
 
 export type AppTheme = MD3Theme & { colors: Palette };
 
-const ENLARGED_FONT_SCALE = 1.25;
-
 function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   const { surface } = palette;
-  const fonts = configureFonts({
-    config: { fontFamily: REGULAR_FONT, fontWeight: 'normal', letterSpacing: 0 },
-  });
   return {
     ...baseTheme,
-    fonts: { ...fonts, labelLarge: { ...fonts.labelLarge, fontFamily: SEMIBOLD_FONT } },
+    // Paper's default fontWeight would override the weight of each font family.
+    fonts: { ...baseTheme.fonts, default: { ...baseTheme.fonts.default, fontWeight: undefined } },
     colors: {
       ...baseTheme.colors,
       ...palette,

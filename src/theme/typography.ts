@@ -3,7 +3,7 @@ import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
 import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = {
   Geist_400Regular,
@@ -14,9 +14,9 @@ export const FONT_ASSETS = {
 };
 
 // Each weight is a family of its own: Android replaces a loaded font when fontWeight is set.
-export const REGULAR_FONT = 'Geist_400Regular';
+const REGULAR_FONT = 'Geist_400Regular';
 const MEDIUM_FONT = 'Geist_500Medium';
-export const SEMIBOLD_FONT = 'Geist_600SemiBold';
+const SEMIBOLD_FONT = 'Geist_600SemiBold';
 const BOLD_FONT = 'Geist_700Bold';
 
 export const typography = StyleSheet.create({
@@ -45,3 +45,22 @@ export const typography = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof typography;
+
+/** Above this system font scale, side-by-side content stacks and large text steps down. */
+export const ENLARGED_FONT_SCALE = 1.25;
+
+const SMALLER_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
+  brand: 'figure',
+  title: 'subtitle',
+  figure: 'subtitle',
+  subtitle: 'heading',
+  heading: 'bodyStrong',
+};
+
+/** Large text grows less than body text, so that a long word still fits the screen's width. */
+export function getScaledVariant(variant: TextVariant): TextVariant {
+  const smallerVariant = SMALLER_VARIANTS[variant];
+  return smallerVariant && PixelRatio.getFontScale() > ENLARGED_FONT_SCALE
+    ? smallerVariant
+    : variant;
+}

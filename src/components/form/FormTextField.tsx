@@ -16,6 +16,8 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
   hint?: string;
   /** Shown while the field is invalid. It states the rule, so one text fits every violation. */
   errorText: string;
+  /** Replaces `errorText` while the field is blank. */
+  requiredText?: string;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
@@ -24,6 +26,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   label,
   hint,
   errorText,
+  requiredText = errorText,
   onChangeText,
   ...textBoxProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
@@ -31,8 +34,9 @@ export function FormTextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const error = value.trim() === '' ? requiredText : errorText;
   return (
-    <Field label={label} hint={hint} error={fieldState.invalid ? errorText : undefined}>
+    <Field label={label} hint={hint} error={fieldState.invalid ? error : undefined}>
       <TextBox
         {...textBoxProps}
         ref={ref}

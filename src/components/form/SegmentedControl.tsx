@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minWidth: 40,
+    minWidth: 36,
     minHeight: minHeight.touchTarget - spacing.xs,
     paddingHorizontal: 6,
     borderRadius: radius.control - TRACK_PADDING,

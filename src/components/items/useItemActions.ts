@@ -13,14 +13,20 @@ export function useItemActions(): ItemActions {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const stores = useStores();
+  const { consumeCooldown } = stores;
   const inventory = stores.inventory.getState();
   const { showMessage } = stores.feedback.getState();
 
   return {
     async consumeOne({ id }) {
+      if (consumeCooldown.isActive()) {
+        consumeCooldown.restart();
+        return;
+      }
       haptics.playTap();
       const item = await inventory.changeQuantity(id, -1);
       if (!item) return;
+      if (item.quantity === 0) consumeCooldown.restart();
       showMessage({
         text: t('item.remaining', { name: item.name, count: item.quantity }),
         undo: () => inventory.changeQuantity(id, 1),

@@ -15,7 +15,8 @@ interface ScreenProps {
 }
 
 /** Lets the end of a list scroll clear of the message bar and the floating buttons. */
-export const LIST_END_PADDING = 144;
+export const LIST_END_PADDING = 152;
+const SCROLL_END_PADDING = 88;
 
 export function Screen({
   header,
@@ -40,7 +41,7 @@ export function Screen({
 export function ScrollScreen({ children, ...screenProps }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = 80 + (screenProps.isTab ? 0 : insets.bottom);
+  const paddingBottom = SCROLL_END_PADDING + (screenProps.isTab ? 0 : insets.bottom);
   return (
     <Screen {...screenProps}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/palette';
 import { useAppTheme } from '@/theme/theme';
-import { typography, type TextVariant } from '@/theme/typography';
+import { getScaledVariant, typography, type TextVariant } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -26,7 +26,7 @@ export function AppText({
       {...textProps}
       style={[
         styles.text,
-        typography[variant],
+        typography[textProps.allowFontScaling === false ? variant : getScaledVariant(variant)],
         { color: colors[color] },
         isCentered && styles.centered,
         style,
@@ -36,6 +36,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

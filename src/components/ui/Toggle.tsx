@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native-paper';
+import { View } from 'react-native';
 
-import { useAppTheme } from '@/theme/theme';
+import { radius } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/theme';
 
-interface ToggleProps {
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function Toggle({ label, value, onChange }: ToggleProps): ReactElement {
-  const { colors } = useAppTheme();
+/** Draws a switch. The row or label around it is the control, which gives a full-size target. */
+export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
+  const styles = useStyles();
   return (
-    <Switch
-      aria-label={label}
-      value={value}
-      onValueChange={onChange}
-      hitSlop={12}
-      color={colors.primary}
-      thumbColor={colors.switchThumb}
-      trackColor={{ false: colors.outline, true: colors.primary }}
-    />
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={styles.thumb} />
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { width: 44, padding: 3, borderRadius: radius.full, backgroundColor: colors.outline },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 20, height: 20, borderRadius: radius.full, backgroundColor: colors.switchThumb },
+}));

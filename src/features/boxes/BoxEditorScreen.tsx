@@ -59,7 +59,8 @@ function BoxForm({ box }: { box: Box | undefined }): ReactElement {
         name="name"
         label={t('common.name')}
         placeholder={t('boxes.namePlaceholder')}
-        errorText={t('validation.name', { max: LIMITS.boxNameLength })}
+        requiredText={t('validation.nameRequired')}
+        errorText={t('validation.maxLength', { max: LIMITS.boxNameLength })}
         autoFocus={!box}
         enterKeyHint="next"
         submitBehavior="submit"

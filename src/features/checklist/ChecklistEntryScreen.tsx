@@ -68,7 +68,8 @@ function EntryForm({ entry, section }: EntryFormProps): ReactElement {
         name="label"
         label={t('common.name')}
         hint={t('checklist.sectionHint', { section: t(`checklist.section.${section}`) })}
-        errorText={t('validation.name', { max: LIMITS.checklistLabelLength })}
+        requiredText={t('validation.nameRequired')}
+        errorText={t('validation.maxLength', { max: LIMITS.checklistLabelLength })}
         autoFocus
         enterKeyHint="done"
         onSubmitEditing={submitForm}

@@ -8,10 +8,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Toggle } from '@/components/ui/Toggle';
+import { Touchable } from '@/components/ui/Touchable';
 import { calculateCompletion } from '@/domain/checklist';
 import { CHECKLIST_SECTIONS } from '@/domain/schemas';
 import { useChecklistEntries, useHouseholdSupply, useSetting } from '@/stores/selectors';
-import { spacing } from '@/theme/metrics';
+import { minHeight, spacing } from '@/theme/metrics';
 
 import { ChecklistSectionCard } from './ChecklistSectionCard';
 
@@ -23,12 +24,16 @@ export function ChecklistScreen(): ReactElement {
   const completion = calculateCompletion(entries, supply, useSetting('targetDays'));
 
   const hiddenToggle = (
-    <View style={styles.toggle}>
-      <AppText variant="secondary" aria-hidden>
-        {t('checklist.showHidden')}
-      </AppText>
-      <Toggle label={t('checklist.showHidden')} value={showsHidden} onChange={setShowsHidden} />
-    </View>
+    <Touchable
+      role="switch"
+      aria-checked={showsHidden}
+      aria-label={t('checklist.showHidden')}
+      onPress={() => setShowsHidden(!showsHidden)}
+      style={styles.toggle}
+    >
+      <AppText variant="secondary">{t('checklist.showHidden')}</AppText>
+      <Toggle isOn={showsHidden} />
+    </Touchable>
   );
   return (
     <ScrollScreen isTab header={<TabHeader title={t('tabs.checklist')} trailing={hiddenToggle} />}>
@@ -57,7 +62,13 @@ export function ChecklistScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: minHeight.touchTarget,
+  },
   completion: {
     flexDirection: 'row',
     flexWrap: 'wrap',

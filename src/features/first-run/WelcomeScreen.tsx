@@ -44,7 +44,9 @@ export function WelcomeScreen(): ReactElement {
   );
   return (
     <FirstRunStep stepNumber={1} actions={actions}>
-      <AppLogo size={isCompact ? 72 : 128} />
+      <View style={!isCompact && styles.spaciousLogo}>
+        <AppLogo size={isCompact ? 72 : 136} />
+      </View>
       <View style={styles.brand}>
         <AppText variant="brand" role="heading" isCentered>
           {t('app.name')}
@@ -69,7 +71,8 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { gap: spacing.xxs, marginBottom: spacing.xs },
+  spaciousLogo: { marginTop: spacing.xl },
+  brand: { gap: spacing.xxs, marginBottom: spacing.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flex: 1 },
 });

@@ -64,7 +64,8 @@ function MemberForm({ member }: { member: Member }): ReactElement {
         control={form.control}
         name="name"
         label={t('common.name')}
-        errorText={t('validation.name', { max: LIMITS.memberNameLength })}
+        requiredText={t('validation.nameRequired')}
+        errorText={t('validation.maxLength', { max: LIMITS.memberNameLength })}
         autoCapitalize="words"
         selectTextOnFocus
       />

@@ -15,6 +15,7 @@ import { BestBeforeField } from './fields/BestBeforeField';
 import { BoxField } from './fields/BoxField';
 import { DetailFields } from './fields/DetailFields';
 import { NameField } from './fields/NameField';
+import { WaterQuestion } from './fields/NutritionFields';
 import { Scanner } from './scanner/Scanner';
 import { ScanNotice } from './scanner/ScanNotice';
 import { useEditorActions } from './useEditorActions';
@@ -69,6 +70,7 @@ export function ItemEditor({ draft, onStartDraft }: ItemEditorProps): ReactEleme
       footer={<EditorFooter draft={draft} itemForm={itemForm} actions={actions} />}
     >
       <ScanNotice itemForm={itemForm} itemId={draft.itemId} />
+      <WaterQuestion itemForm={itemForm} />
       <NameField itemForm={itemForm} offersSuggestions={!storedItem} />
       <AmountFields itemForm={itemForm} />
       <BestBeforeField itemForm={itemForm} />

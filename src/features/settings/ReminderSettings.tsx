@@ -1,22 +1,18 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { DateTimeDialog } from '@/components/form/DateTimeDialog';
 import { useFailureReporter } from '@/components/hooks/useFailureReporter';
 import { useFormatter } from '@/components/hooks/useFormatter';
-import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Toggle } from '@/components/ui/Toggle';
 import { formatTimeOfDay, parseTimeOfDay } from '@/domain/calendarDate';
 import { useServices, useStores } from '@/stores/AppProvider';
 import { useSetting } from '@/stores/selectors';
-import { minHeight, spacing } from '@/theme/metrics';
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
@@ -37,17 +33,14 @@ export function ReminderSettings(): ReactElement {
     <>
       <ReminderBanner isEnabled={isEnabled} />
       <RowGroup>
-        <View style={styles.toggleRow}>
-          <Icon name="notifications-outline" color="primary" />
-          <AppText aria-hidden style={styles.toggleLabel}>
-            {t('reminders.channelName')}
-          </AppText>
-          <Toggle
-            label={t('reminders.channelName')}
-            value={isEnabled}
-            onChange={(value) => reportFailure(setEnabled(value))}
-          />
-        </View>
+        <ListRow
+          role="switch"
+          aria-checked={isEnabled}
+          icon="notifications-outline"
+          title={t('reminders.channelName')}
+          trailing={<Toggle isOn={isEnabled} />}
+          onPress={() => reportFailure(setEnabled(!isEnabled))}
+        />
         {isEnabled && (
           <ListRow
             icon="alarm-outline"
@@ -106,15 +99,3 @@ function ReminderBanner({ isEnabled }: { isEnabled: boolean }): ReactElement | n
     />
   );
 }
-
-const styles = StyleSheet.create({
-  toggleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: minHeight.compactRow,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.sm,
-  },
-  toggleLabel: { flex: 1 },
-});

@@ -55,7 +55,8 @@ export const de: typeof en = {
     systemSettings: 'Öffne die Einstellungen deines Handys und such dort nach Tideover.',
   },
   validation: {
-    name: 'Gib einen Namen mit höchstens {{max}} Zeichen ein.',
+    nameRequired: 'Gib einen Namen ein.',
+    sizeRequired: 'Gib den Inhalt ein.',
     maxLength: 'Höchstens {{max, number}} Zeichen.',
     integer: 'Gib eine ganze Zahl von {{min, number}} bis {{max, number}} ein.',
     amount: 'Gib eine Zahl bis {{max, number}} ein.',
@@ -121,7 +122,7 @@ export const de: typeof en = {
       adult: 'Person {{number}}',
       child: 'Kind {{number}}',
     },
-    memberDetail: '{{type}} · {{kcal, number}} kcal am Tag',
+    memberDetail: '{{type}} · {{kcal, number}} kcal',
     emptyHint: 'Ein Tipp pro Person genügt. Dann siehst du, wie viel Wasser und Essen ihr braucht.',
     need_one: 'Dein Bedarf für {{count}} Tag',
     need_other: 'Dein Bedarf für {{count}} Tage',
@@ -221,7 +222,7 @@ export const de: typeof en = {
     scan: 'Scannen',
     filter: {
       all: 'Alle',
-      expiring: 'Läuft bald ab',
+      expiring: 'Bald fällig',
       expired: 'Abgelaufen',
       missingKcal: 'Ohne Kalorien',
     },
@@ -341,7 +342,7 @@ export const de: typeof en = {
         body: 'Sie liest nur Barcodes. Du kannst den Artikel auch selbst eingeben.',
       },
       blocked: {
-        title: 'Kamerazugriff ist aus',
+        title: 'Kein Zugriff auf die Kamera',
         body: 'Erlaube ihn in den Einstellungen deines Handys oder gib den Artikel selbst ein.',
       },
       unavailable: {
@@ -380,7 +381,7 @@ export const de: typeof en = {
     print: 'Drucken',
     savePdf: 'Als PDF',
     contents: 'In dieser Kiste',
-    unassignedContents: 'Ohne Platz',
+    unassignedContents: 'Artikel',
     emptyBox: {
       title: 'Diese Kiste ist leer',
       body: 'Füge hier einen Artikel hinzu oder wähle beim Bearbeiten diese Kiste.',
@@ -403,7 +404,7 @@ export const de: typeof en = {
     },
   },
   checklist: {
-    showHidden: 'Ausgeblendete',
+    showHidden: 'Alle zeigen',
     percent: '{{percent}}\u00A0%',
     ready: 'erledigt',
     doneOfVisible: '{{doneCount}} von {{visibleCount}}',
@@ -604,7 +605,7 @@ export const de: typeof en = {
       'Die Sicherung ist vom {{date}}. Sie ersetzt alle Daten von Tideover auf diesem Handy.',
     confirm: 'Ersetzen',
     done: 'Sicherung eingespielt',
-    invalid: 'Keine gültige Sicherungsdatei',
+    invalid: 'Keine gültige Sicherung',
     cause: {
       tooLarge: 'Die Datei ist größer als {{megabytes}} MB.',
       notJson: 'Die Datei ist kein JSON oder unvollständig.',

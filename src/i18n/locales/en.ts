@@ -53,7 +53,8 @@ export const en = {
     systemSettings: 'Open your phone’s settings and look for Tideover there.',
   },
   validation: {
-    name: 'Enter a name of up to {{max}} characters.',
+    nameRequired: 'Enter a name.',
+    sizeRequired: 'Enter the size.',
     maxLength: 'Use at most {{max, number}} characters.',
     integer: 'Enter a whole number from {{min, number}} to {{max, number}}.',
     amount: 'Enter a number up to {{max, number}}.',
@@ -370,11 +371,11 @@ export const en = {
     weight: 'weight',
     weightIncomplete: 'incomplete',
     shortDays: '{{days, number}} d',
-    noHousehold: 'Days need a household.',
+    noHousehold: 'Add your household to see the days.',
     print: 'Print list',
     savePdf: 'Save PDF',
     contents: 'In this box',
-    unassignedContents: 'In no box',
+    unassignedContents: 'Items',
     emptyBox: {
       title: 'This box is empty',
       body: 'Add an item here, or choose this box when you edit one.',

@@ -32,6 +32,7 @@ export function AmountFields({ itemForm }: ItemFieldProps): ReactElement {
           itemForm={itemForm}
           name="size"
           label={t(`editor.size.${category === 'water' && unit !== 'piece' ? 'bottle' : 'pack'}`)}
+          requiredText={t('validation.sizeRequired')}
           errorText={t('validation.positiveAmount', { max: LIMITS.amount })}
           inputMode="decimal"
           selectTextOnFocus

@@ -68,13 +68,10 @@ export function BestBeforeField({ itemForm }: ItemFieldProps): ReactElement {
           isTextEnlarged ? t('editor.dateShortPlaceholder') : t('editor.datePlaceholder')
         }
         hint={hints.length > 0 ? hints.join('\n') : undefined}
-        errorText={
-          values.bestBefore.trim() === ''
-            ? t('validation.dateRequired')
-            : t('validation.dateInvalid', {
-                example: formatDateInput(addCalendarMonths(context.today, 12), context.locale),
-              })
-        }
+        requiredText={t('validation.dateRequired')}
+        errorText={t('validation.dateInvalid', {
+          example: formatDateInput(addCalendarMonths(context.today, 12), context.locale),
+        })}
         inputMode="decimal"
         selectTextOnFocus
         trailing={trailing}

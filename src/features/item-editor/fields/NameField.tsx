@@ -28,7 +28,8 @@ export function NameField({
         name="name"
         label={t('common.name')}
         placeholder={t(`editor.namePlaceholder.${values.category}`)}
-        errorText={t('validation.name', { max: LIMITS.itemNameLength })}
+        requiredText={t('validation.nameRequired')}
+        errorText={t('validation.maxLength', { max: LIMITS.itemNameLength })}
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"

@@ -42,7 +42,7 @@ export function KcalField({ itemForm }: ItemFieldProps): ReactElement {
 /** Points out a kcal value that is missing or probably a mistake. None of these blocks saving. */
 export function KcalHint({ itemForm }: ItemFieldProps): ReactElement | null {
   const { t } = useTranslation();
-  const { values, context, language, updateValues } = itemForm;
+  const { values, context, updateValues } = itemForm;
   const stock = parseDraftStock(values, context);
   const kcalPer100 = values.unit === 'piece' ? null : stock.kcalPer100;
 
@@ -61,19 +61,24 @@ export function KcalHint({ itemForm }: ItemFieldProps): ReactElement | null {
       />
     );
   }
-  if (kcalPer100 === 0 && values.category === 'food') {
-    const action = {
-      label: t('editor.markAsWater'),
-      onPress: () => updateValues(changeCategory(values, 'water', language)),
-    };
-    return <Notice icon="water" color="water" text={t('editor.waterQuestion')} action={action} />;
-  }
   // A blank form has nothing to warn about yet.
   const hasProduct = itemForm.scan?.product || (values.name !== '' && values.size !== '');
   if (hasProduct && isMissingKcal(stock)) {
     return <Notice icon="warning" color="warning" text={t('editor.missingKcalHint')} />;
   }
   return null;
+}
+
+/** A scanned product with 0 kcal is usually bottled water. */
+export function WaterQuestion({ itemForm }: ItemFieldProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { values, language, updateValues } = itemForm;
+  if (values.category !== 'food' || itemForm.scan?.product?.kcalPer100 !== 0) return null;
+  const action = {
+    label: t('editor.markAsWater'),
+    onPress: () => updateValues(changeCategory(values, 'water', language)),
+  };
+  return <Notice icon="water" color="water" text={t('editor.waterQuestion')} action={action} />;
 }
 
 export function WaterLitresField({ itemForm }: ItemFieldProps): ReactElement {

@@ -92,9 +92,11 @@ function ScannerContent({ savedName, onFinish, onClose }: ScannerProps): ReactEl
       </ScrollView>
       <MessageBar />
       <View style={[styles.scrim, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-        <AppText variant="secondary" color="onSurface" isCentered>
-          {t('scanner.privacyNote')}
-        </AppText>
+        {status === 'granted' && (
+          <AppText variant="secondary" color="onSurface" isCentered>
+            {t('scanner.privacyNote')}
+          </AppText>
+        )}
         <Button
           variant="secondary"
           icon="create-outline"
