@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import sampleBackup from '../../dev/data/sampleBackup.json';
 import { chooseFile, fillField, pressButton } from './actions';
+import sampleBackup from '../../dev/data/sampleBackup.json';
 
 export interface ScreenState {
   name: string;
