@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addCalendarDays } from '@/domain/calendarDate';
 import { BUILT_IN_ENTRIES } from '@/domain/checklist';
