@@ -19,5 +19,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: 'screens.ts', timeout: 900_000 },
   ],
 });

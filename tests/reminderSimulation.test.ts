@@ -1,9 +1,9 @@
 import { addCalendarDays, combineDateAndTime, formatIsoDate } from '@/domain/calendarDate';
 
-import { createRandom } from '../dev/data/generateHousehold';
 import { createHousehold, createId, createItem, createSettings, TODAY } from './support/factories';
 import { flushBackgroundWork, launchStores } from './support/launchStores';
 import { createTestDevice } from './support/testDevice';
+import { createRandom } from '../dev/data/generateHousehold';
 
 const DAY_COUNT = 400;
 const VISIT_TIMES = ['06:30', '10:00', '15:45', '22:00'];

@@ -1,9 +1,9 @@
 import { upsertItems } from '@/repositories/itemRepository';
 
-import { createItem } from '../../tests/support/factories';
-import { createTestDatabase } from '../../tests/support/testDatabase';
 import { createDatabase } from './database';
 import { migrateDatabase, NewerSchemaError } from './migrate';
+import { createItem } from '../../tests/support/factories';
+import { createTestDatabase } from '../../tests/support/testDatabase';
 
 const FIRST_MIGRATION = 'CREATE TABLE first (id)';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { createCustomEntry } from '../../tests/support/factories';
 import { assertBackupSize, parseBackup } from './backup';
+import { createCustomEntry } from '../../tests/support/factories';
 
 const TEXT = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 const BACKUP = JSON.parse(TEXT);

@@ -1,5 +1,5 @@
-import { createItem } from '../../tests/support/factories';
 import { findItemByBarcode, isProductBarcode } from './barcode';
+import { createItem } from '../../tests/support/factories';
 
 test('accepts 8, 12, 13 and 14 digits', () => {
   const lengths = Array.from({ length: 20 }, (_, length) => length);

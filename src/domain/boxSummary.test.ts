@@ -1,6 +1,6 @@
-import { createItem, TODAY } from '../../tests/support/factories';
 import { summarizeBox } from './boxSummary';
 import { createWarningWindow } from './expiry';
+import { createItem, TODAY } from '../../tests/support/factories';
 
 function summarizeItems(items) {
   return summarizeBox(items, [], createWarningWindow(TODAY, 30));

@@ -1,4 +1,3 @@
-import { createCustomEntry, createMember, createWater, TODAY } from '../../tests/support/factories';
 import {
   BUILT_IN_ENTRIES,
   calculateCompletion,
@@ -6,6 +5,7 @@ import {
   rateResource,
 } from './checklist';
 import { calculateSupply } from './supply';
+import { createCustomEntry, createMember, createWater, TODAY } from '../../tests/support/factories';
 
 function calculateWaterSupply(litres, members = [createMember()]) {
   return calculateSupply([createWater({ quantity: litres, size: 1 })], members, TODAY);

@@ -3,8 +3,8 @@ import { parse } from 'papaparse';
 import { createI18n } from '@/i18n/createI18n';
 import { getCsvLabels } from '@/i18n/csvLabels';
 
-import { createBox, createItem, createWater } from '../../tests/support/factories';
 import { buildItemsCsv } from './csv';
+import { createBox, createItem, createWater } from '../../tests/support/factories';
 
 const BOX = createBox();
 

@@ -1,5 +1,5 @@
-import { TODAY } from '../../tests/support/factories';
 import { formatDateInput, parseDateInput } from './dateInput';
+import { TODAY } from '../../tests/support/factories';
 
 test.each([
   ['03/28', 'en-GB', '2028-03-31'],

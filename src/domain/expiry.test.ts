@@ -1,5 +1,5 @@
-import { createItem, TODAY } from '../../tests/support/factories';
 import { createWarningWindow, getExpiryStatus } from './expiry';
+import { createItem, TODAY } from '../../tests/support/factories';
 
 const WARNING_WINDOW = createWarningWindow(TODAY, 30);
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { itemArbitrary, memberArbitrary, PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
-import { createItem, createMember, createWater, TODAY } from '../../tests/support/factories';
 import { addCalendarDays } from './calendarDate';
 import { calculateForecast, sampleForecastByMonth } from './forecast';
 import { calculateSupply } from './supply';
+import { itemArbitrary, memberArbitrary, PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
+import { createItem, createMember, createWater, TODAY } from '../../tests/support/factories';
 
 const MEMBERS = [createMember()];
 

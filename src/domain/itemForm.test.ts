@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 
+import { createItemFormSchema, formatItemValues } from './itemForm';
 import { itemArbitrary, PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 import { createItem, TODAY } from '../../tests/support/factories';
-import { createItemFormSchema, formatItemValues } from './itemForm';
 
 const CONTEXT = { locale: 'en-GB', today: TODAY, storedBestBefore: null };
 

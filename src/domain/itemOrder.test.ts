@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
+import { sortItems, upsertSortedItem } from './itemOrder';
 import { itemArbitrary, PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 import { createItem } from '../../tests/support/factories';
-import { sortItems, upsertSortedItem } from './itemOrder';
 
 function listSortedNames(items) {
   return sortItems(items).map((item) => item.name);

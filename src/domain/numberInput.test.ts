@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 import { formatNumberInput, parseNumberInput } from './numberInput';
+import { PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 
 test.each([
   ['1,5', 'de', 1.5],

@@ -1,4 +1,3 @@
-import { createItem, createSettings, TODAY } from '../../tests/support/factories';
 import {
   addCalendarDays,
   combineDateAndTime,
@@ -6,6 +5,7 @@ import {
   formatTimeOfDay,
 } from './calendarDate';
 import { planReminders } from './reminders';
+import { createItem, createSettings, TODAY } from '../../tests/support/factories';
 
 const NOW = combineDateAndTime(TODAY, '08:00');
 const DUE_ITEMS = [createItem({ bestBefore: '2027-01-13' })];

@@ -1,5 +1,5 @@
-import { createBox, createItem } from '../../tests/support/factories';
 import { searchItems } from './search';
+import { createBox, createItem } from '../../tests/support/factories';
 
 test.each([
   ['creme', 'Crème'],

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import { createItem } from '../../tests/support/factories';
 import { itemSchema } from './schemas';
 import stockFoods from './stockFoods.json';
 import { findSuggestions } from './suggestions';
+import { createItem } from '../../tests/support/factories';
 
 test.each([
   ['pa', 'en', 'Pasta, dry'],

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
+import { calculateSupply } from './supply';
 import { itemArbitrary, memberArbitrary, PROPERTY_OPTIONS } from '../../tests/support/arbitraries';
 import { TODAY } from '../../tests/support/factories';
-import { calculateSupply } from './supply';
 
 const itemsArbitrary = fc.array(itemArbitrary, { maxLength: 30 });
 const membersArbitrary = fc.array(memberArbitrary, { minLength: 1, maxLength: 6 });

@@ -1,5 +1,5 @@
-import { createItem, createMember, createWater, TODAY } from '../../tests/support/factories';
 import { calculateSupply } from './supply';
+import { createItem, createMember, createWater, TODAY } from '../../tests/support/factories';
 
 const TWO_ADULTS = [createMember(), createMember()];
 

@@ -5,8 +5,8 @@ import { createDeviceNotifier } from './notifier';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
-setNotificationHandler: jest.fn(),
-addNotificationResponseReceivedListener: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),

@@ -49,3 +49,12 @@ export async function setClock(phone, date: string, time: string) {
 export function waitForReminderSync() {
   return advanceTime(1500);
 }
+
+/** Returns the names of the in-stock item rows in tree order. */
+export function listRowNames() {
+  return screen
+    .queryAllByLabelText(/^Use 1 of /)
+    .map((button) =>
+      (button.props['aria-label'] ?? button.props.accessibilityLabel).replace('Use 1 of ', ''),
+    );
+}

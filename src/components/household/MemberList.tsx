@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFailureReporter } from '@/components/hooks/useFailureReporter';
 import { Columns } from '@/components/layout/Columns';
+import { openMemberEditor } from '@/components/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -75,9 +75,7 @@ function MemberRow({ member }: { member: Member }): ReactElement {
           </AppText>
         </View>
       }
-      onPress={() =>
-        router.navigate({ pathname: '/member-editor', params: { memberId: member.id } })
-      }
+      onPress={() => openMemberEditor(member.id)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '@/components/hooks/useFormatter';
 import { CATEGORY_ICONS } from '@/components/items/categoryIcons';
 import { Columns } from '@/components/layout/Columns';
+import { openBox } from '@/components/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
@@ -36,9 +36,7 @@ export function BoxCard({ box, summary }: BoxCardProps): ReactElement {
   const { t } = useTranslation();
   const subtitle = box ? box.location : t('boxes.needPlace', { count: summary.itemCount });
   return (
-    <TouchableCard
-      onPress={() => router.navigate({ pathname: '/box', params: { boxId: box?.id } })}
-    >
+    <TouchableCard onPress={() => openBox(box?.id)}>
       <View style={styles.header}>
         <IconTile
           icon={box ? 'cube' : 'file-tray-outline'}

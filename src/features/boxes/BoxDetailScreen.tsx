@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,9 +8,9 @@ import { SwipeableItemRow } from '@/components/items/SwipeableItemRow';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
 import { LIST_END_PADDING, Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/ScreenHeader';
+import { findByRouteId, openBoxEditor } from '@/components/navigation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { findById } from '@/domain/records';
 import { useBoxes, useItems, useWarningWindow } from '@/stores/selectors';
 
 import { BoxDetailHeader } from './BoxDetailHeader';
@@ -19,11 +19,11 @@ import { BoxDetailHeader } from './BoxDetailHeader';
 export function BoxDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { boxId } = useLocalSearchParams<{ boxId?: string }>();
-  const box = findById(useBoxes(), boxId);
+  const box = findByRouteId(useBoxes(), boxId);
   const allItems = useItems();
   const items = useMemo(
-    () => allItems.filter((item) => item.boxId === (boxId ?? null)),
-    [allItems, boxId],
+    () => allItems.filter((item) => item.boxId === (box?.id ?? null)),
+    [allItems, box],
   );
   const warningWindow = useWarningWindow();
   if (boxId !== undefined && !box) return <NotFoundScreen />;
@@ -32,7 +32,7 @@ export function BoxDetailScreen(): ReactElement {
     <RoundButton
       icon="create-outline"
       label={t('boxes.editTitle')}
-      onPress={() => router.navigate({ pathname: '/box-editor', params: { boxId } })}
+      onPress={() => openBoxEditor(box.id)}
     />
   );
   const emptyKey = box ? 'emptyBox' : 'emptyUnassigned';

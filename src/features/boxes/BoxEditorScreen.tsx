@@ -7,8 +7,8 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useRecordForm } from '@/components/hooks/useRecordForm';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
+import { findByRouteId } from '@/components/navigation';
 import { createTrimmedField } from '@/domain/formFields';
-import { findById } from '@/domain/records';
 import { boxSchema, LIMITS, type Box } from '@/domain/schemas';
 import { useServices, useStores } from '@/stores/AppProvider';
 import { useBoxes } from '@/stores/selectors';
@@ -22,7 +22,7 @@ const formSchema = v.object({
 export function BoxEditorScreen(): ReactElement {
   const { boxId } = useLocalSearchParams<{ boxId?: string }>();
   // Read once, so that the form outlives the deletion while the screen slides out.
-  const [box] = useState(findById(useBoxes(), boxId));
+  const [box] = useState(findByRouteId(useBoxes(), boxId));
   return boxId !== undefined && !box ? <NotFoundScreen /> : <BoxForm box={box} />;
 }
 

@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_END_PADDING, Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/ScreenHeader';
+import { openBoxEditor } from '@/components/navigation';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,10 +14,6 @@ import { useBoxes, useItems, useMembers, useWarningWindow } from '@/stores/selec
 import { spacing } from '@/theme/metrics';
 
 import { BoxCard, type BoxCardProps } from './BoxCard';
-
-function openBoxEditor(): void {
-  router.navigate('/box-editor');
-}
 
 function useBoxCards(): BoxCardProps[] {
   const boxes = useBoxes();

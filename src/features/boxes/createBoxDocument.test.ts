@@ -1,7 +1,7 @@
 import { createI18n } from '@/i18n/createI18n';
 
-import { createBox, createItem, TODAY } from '../../../tests/support/factories';
 import { createBoxDocument } from './createBoxDocument';
+import { createBox, createItem, TODAY } from '../../../tests/support/factories';
 
 function createDocument({ language = 'en', ...overrides }) {
   const { t } = createI18n(language);

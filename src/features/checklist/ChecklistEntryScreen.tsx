@@ -7,8 +7,8 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { useRecordForm } from '@/components/hooks/useRecordForm';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
+import { findByRouteId } from '@/components/navigation';
 import { createTrimmedField } from '@/domain/formFields';
-import { findById } from '@/domain/records';
 import {
   CHECKLIST_SECTIONS,
   checklistEntrySchema,
@@ -31,7 +31,7 @@ export function ChecklistEntryScreen(): ReactElement {
   const params = useLocalSearchParams<{ entryId?: string; section?: string }>();
   const customEntries = useChecklistEntries().filter(({ custom }) => custom);
   // Read once, so that the form outlives the deletion while the screen slides out.
-  const [entry] = useState(findById(customEntries, params.entryId));
+  const [entry] = useState(findByRouteId(customEntries, params.entryId));
   const section = entry?.section ?? CHECKLIST_SECTIONS.find((name) => name === params.section);
   return section ? <EntryForm entry={entry} section={section} /> : <NotFoundScreen />;
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openChecklistEntry } from '@/components/navigation';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -70,7 +70,7 @@ export function ChecklistSectionCard({
             titleColor="primary"
             leading={<Icon name="add" color="primary" size={26} />}
             trailing={null}
-            onPress={() => router.navigate({ pathname: '/checklist-entry', params: { section } })}
+            onPress={() => openChecklistEntry({ section })}
           />
         )}
       </RowGroup>

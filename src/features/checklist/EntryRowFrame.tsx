@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFailureReporter } from '@/components/hooks/useFailureReporter';
+import { openChecklistEntry } from '@/components/navigation';
 import { TextLink } from '@/components/ui/TextLink';
 import type { ChecklistEntry } from '@/domain/schemas';
 import { useStores } from '@/stores/AppProvider';
@@ -43,9 +43,7 @@ export function EntryRowFrame({ entry, label, children }: EntryRowFrameProps): R
             color="onSurfaceVariant"
             label={t('checklist.edit')}
             accessibilityLabel={t('checklist.editEntry', { label })}
-            onPress={() =>
-              router.navigate({ pathname: '/checklist-entry', params: { entryId: entry.id } })
-            }
+            onPress={() => openChecklistEntry({ entryId: entry.id })}
           />
         )}
         <TextLink

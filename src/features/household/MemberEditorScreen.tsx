@@ -9,10 +9,10 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useRecordForm } from '@/components/hooks/useRecordForm';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
+import { findByRouteId } from '@/components/navigation';
 import { DEFAULT_DAILY_KCAL } from '@/domain/defaults';
 import { createNumberField, createTrimmedField } from '@/domain/formFields';
 import { parseNumberInput } from '@/domain/numberInput';
-import { findById } from '@/domain/records';
 import { LIMITS, MEMBER_TYPES, memberSchema, type Member, type MemberType } from '@/domain/schemas';
 import { useStores } from '@/stores/AppProvider';
 import { useMembers, useSetting } from '@/stores/selectors';
@@ -20,7 +20,7 @@ import { useMembers, useSetting } from '@/stores/selectors';
 export function MemberEditorScreen(): ReactElement {
   const { memberId } = useLocalSearchParams<{ memberId?: string }>();
   // Read once, so that the form outlives the deletion while the screen slides out.
-  const [member] = useState(findById(useMembers(), memberId));
+  const [member] = useState(findByRouteId(useMembers(), memberId));
   return member ? <MemberForm member={member} /> : <NotFoundScreen />;
 }
 

@@ -2,9 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { NotFoundScreen } from '@/components/layout/NotFoundScreen';
-import type { ItemEditorParams } from '@/components/navigation';
+import { findByRouteId, type ItemEditorParams } from '@/components/navigation';
 import { createEmptyFormValues, formatItemValues } from '@/domain/itemForm';
-import { findById } from '@/domain/records';
 import { CATEGORIES } from '@/domain/schemas';
 import { useServices, useStores } from '@/stores/AppProvider';
 import { useLocale } from '@/stores/selectors';
@@ -13,7 +12,7 @@ import type { Draft } from './draft';
 import { ItemEditor } from './ItemEditor';
 
 export function ItemEditorScreen(): ReactElement {
-  const params = useLocalSearchParams<ItemEditorParams>();
+  const params = useLocalSearchParams<Partial<Record<keyof ItemEditorParams, string>>>();
   const { createId } = useServices();
   const { inventory } = useStores();
   const locale = useLocale();
@@ -21,14 +20,14 @@ export function ItemEditorScreen(): ReactElement {
   function createInitialDraft(): Draft | null {
     const { items, boxes } = inventory.getState();
     if (params.itemId !== undefined) {
-      const storedItem = findById(items, params.itemId);
+      const storedItem = findByRouteId(items, params.itemId);
       if (!storedItem) return null;
       return { itemId: storedItem.id, storedItem, values: formatItemValues(storedItem, locale) };
     }
     const category = CATEGORIES.find((candidate) => candidate === params.category) ?? 'food';
     return {
       itemId: createId(),
-      values: createEmptyFormValues(category, findById(boxes, params.boxId)?.id ?? null),
+      values: createEmptyFormValues(category, findByRouteId(boxes, params.boxId)?.id ?? null),
       focusedField: 'name',
       startsWithScanner: params.mode === 'scan',
     };

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ChoiceDialog } from '@/components/form/ChoiceDialog';
 import { Field, useFieldStyles } from '@/components/form/Field';
 import { createBoxChoices } from '@/components/items/boxChoices';
+import { openBoxEditor } from '@/components/navigation';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -38,9 +38,9 @@ export function BoxField({ itemForm }: ItemFieldProps): ReactElement {
     [inventory],
   );
 
-  function openBoxEditor(): void {
+  function addBox(): void {
     setIsDialogOpen(false);
-    router.navigate('/box-editor');
+    openBoxEditor();
   }
 
   return (
@@ -61,7 +61,7 @@ export function BoxField({ itemForm }: ItemFieldProps): ReactElement {
           title={t('editor.chooseBox')}
           choices={createBoxChoices(boxes, t)}
           selectedValue={boxId}
-          extraAction={<Button label={t('boxes.new')} onPress={openBoxEditor} />}
+          extraAction={<Button label={t('boxes.new')} onPress={addBox} />}
           onSelect={(selectedBoxId) => itemForm.updateValues({ boxId: selectedBoxId })}
           onClose={() => setIsDialogOpen(false)}
         />
