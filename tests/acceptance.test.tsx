@@ -71,7 +71,7 @@ test('acceptance check 3: deleting 20 l leaves 5 days, water limiting and partia
   expect(screen.getByLabelText('5 days of supply, target 10')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Water: 5 days, Runs out first/)).toBeOnTheScreen();
   await openTab('Checklist');
-  expect(getButton(/^Water for 10 days: Partial/)).toBeOnTheScreen();
+  expect(getButton('Water for 10 days, 20 l to go, Partial')).toBeOnTheScreen();
 });
 
 test('acceptance check 4: adding a child lowers the food days to 7', async () => {
@@ -187,7 +187,7 @@ test('acceptance check 12: switching to German translates the screens and the CS
   await pressControl('radio', 'Deutsch');
 
   await pressButton('Als CSV exportieren');
-  expect(getSharedText(phone)).toMatch(/^\uFEFFName;Kategorie;Anzahl;Größe;/);
+  expect(getSharedText(phone)).toMatch(/^\uFEFFName;Kategorie;Anzahl;Inhalt;/);
   const expectedTextByTab = {
     Übersicht: 'Tage Vorrat',
     Kisten: 'Neue Kiste',

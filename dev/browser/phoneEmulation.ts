@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { BackHandler, Dimensions } from 'react-native';
 
 // Registers the text styles that emulateFontScale rewrites.
@@ -21,9 +22,11 @@ function emulateBackButton(): void {
     handlers = [callHandler, ...handlers];
     return { remove: () => (handlers = handlers.filter((candidate) => candidate !== callHandler)) };
   };
-  window.addEventListener('keydown', ({ key }) => {
-    if (key === 'Escape' && !handlers.some((handler) => handler())) history.back();
-  });
+  const handleKey = ({ key }: KeyboardEvent): void => {
+    if (key === 'Escape' && !handlers.some((handler) => handler()) && router.canGoBack())
+      router.back();
+  };
+  window.addEventListener('keydown', handleKey, { capture: true });
 }
 
 /**

@@ -101,7 +101,7 @@ const EDITOR_STATES: ScreenState[] = [
   {
     name: 'editor-existing',
     url: `${EDITOR_URL}&itemId=${ITEM_ID}`,
-    prepare: (page, t) => pressButton(page, t('editor.moreDetails')),
+    prepare: (page, t) => pressButton(page, new RegExp(`^${t('editor.moreDetails')}`)),
   },
   {
     name: 'editor-box-choice',

@@ -71,6 +71,12 @@ describe('applyScan', () => {
     expect(values).toMatchObject({ name: '', kcalPer100: '', barcode: '12345678' });
   });
 
+  test('turns a blank water form into food for a product without kcal', () => {
+    const scan = { barcode: '12345678', product: { name: 'Stew', kcalPer100: null } };
+
+    expect(applyScan(createEmptyFormValues('water', null), scan, null, 'en').category).toBe('food');
+  });
+
   test('turns a blank water form into food for a product with kcal', () => {
     const values = applyScan(createEmptyFormValues('water', null), SPAGHETTI, null, 'en');
 

@@ -8,8 +8,8 @@ export interface ScanResult {
   product: Product | null;
 }
 
-/** A typed size from here on was meant in g or ml; a smaller one was already meant in litres. */
-const MIN_MILLILITRE_SIZE = 50;
+/** A typed size from here on was probably meant in g or ml rather than in litres. */
+export const MIN_MILLILITRE_SIZE = 50;
 const KILOJOULES_PER_KCAL = 4.184;
 
 export function convertKilojoulesToKcal(kilojoules: number): number {
@@ -77,8 +77,8 @@ export function applyScan(
   const formatKcal = (result: ScanResult | null): string =>
     formatNumberInput(result?.product?.kcalPer100 ?? null, language);
 
-  // A blank form can hold the previous item's category, which does not fit a product with kcal.
-  const isFood = values.name === '' && (scan.product?.kcalPer100 ?? 0) > 0;
+  // A blank form can hold the previous item's category, which need not fit this product.
+  const isFood = values.name === '' && isProbablyFood(scan.product, values.category);
   const next = { ...(isFood ? changeCategory(values, 'food', language) : values) };
 
   next.barcode = scan.barcode;
@@ -88,6 +88,11 @@ export function applyScan(
   const isKcalReplaceable = next.kcalPer100 === '' || next.kcalPer100 === formatKcal(previousScan);
   if (next.unit !== 'piece' && isKcalReplaceable) next.kcalPer100 = formatKcal(scan);
   return next;
+}
+
+function isProbablyFood(product: Product | null, currentCategory: Category): boolean {
+  if (product === null) return false;
+  return product.kcalPer100 === null ? currentCategory === 'water' : product.kcalPer100 > 0;
 }
 
 /** Returns the field to focus after the form has been prefilled. */

@@ -9,6 +9,7 @@ test.each([
   ['pa', 'en', 'Pasta, dry'],
   ['Spaghetti', 'en', 'Pasta, dry'],
   ['Spaghetti', 'de', 'Nudeln, trocken'],
+  ['Dose Tomaten', 'de', 'Tomaten, Dose'],
   ['muesli', 'de', 'Müsli'],
   ['wasser', 'de', 'Wasserkanister'],
 ])('%j in %s first suggests %j', (query, language, name) => {

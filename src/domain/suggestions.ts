@@ -31,17 +31,19 @@ interface StockFood extends Pick<
 
 const STOCK_FOODS = stockFoodRecords as StockFood[];
 const MAX_SUGGESTION_COUNT = 4;
+const WORD_BOUNDARIES = [' ', '\n', '-'];
 
 const getItemNameText = createSearchTextCache<Item>((item) => item.name);
 
-/** Returns the user's own products, then built-in foods, in which `query` starts a word. */
+/** Returns the user's own products, then built-in foods, in which each word of `query` starts a word. */
 export function findSuggestions(
   query: string,
   items: readonly Item[],
   language: Language,
 ): Suggestion[] {
-  const [prefix = ''] = getSpellings(query.trim());
-  if (prefix === '') return [];
+  const [foldedQuery = ''] = getSpellings(query);
+  const prefixes = foldedQuery.split(/[\s,]+/).filter((word) => word !== '');
+  if (prefixes.length === 0) return [];
 
   const suggestions = new Map<string, Suggestion>();
   const addSuggestion = (source: Suggestion['source'], product: ProductFields): void => {
@@ -51,34 +53,35 @@ export function findSuggestions(
 
   for (const item of items) {
     if (suggestions.size === MAX_SUGGESTION_COUNT) break;
-    if (hasWordPrefix(getItemNameText(item), prefix)) addSuggestion('own', item);
+    if (hasWordPrefixes(getItemNameText(item), prefixes)) addSuggestion('own', item);
   }
-  for (const food of findStockFoods(prefix, language)) {
+  for (const food of findStockFoods(prefixes, language)) {
     const name = food.names[language];
     addSuggestion('typical', { ...food, name, kcalPerPiece: null, waterLitresPerUnit: null });
   }
   return Array.from(suggestions.values()).slice(0, MAX_SUGGESTION_COUNT);
 }
 
-/** Foods whose displayed name starts with `prefix` precede matches on later words and aliases. */
-function findStockFoods(prefix: string, language: Language): StockFood[] {
+/** Foods whose displayed name starts with the first prefix precede matches on later words and aliases. */
+function findStockFoods(prefixes: string[], language: Language): StockFood[] {
+  const [firstPrefix = ''] = prefixes;
   const matches = STOCK_FOODS.filter(({ names, aliases }) =>
     getSpellings(`${names[language]} ${aliases[language]}`).some((text) =>
-      hasWordPrefix(text, prefix),
+      hasWordPrefixes(text, prefixes),
     ),
   );
   const getRank = (food: StockFood): number => {
-    if (getSpellings(food.names[language]).some((name) => name.startsWith(prefix))) return 0;
+    if (getSpellings(food.names[language]).some((name) => name.startsWith(firstPrefix))) return 0;
     // "water" should offer drinking water before "Tuna in water".
     return food.category === 'water' ? 1 : 2;
   };
   return matches.sort((first, second) => getRank(first) - getRank(second));
 }
 
-function hasWordPrefix(searchText: string, prefix: string): boolean {
-  if (!searchText.includes(prefix)) return false;
-  return (
-    searchText.startsWith(prefix) ||
-    [' ', '\n', '-'].some((boundary) => searchText.includes(boundary + prefix))
+function hasWordPrefixes(searchText: string, prefixes: string[]): boolean {
+  return prefixes.every(
+    (prefix) =>
+      searchText.startsWith(prefix) ||
+      WORD_BOUNDARIES.some((boundary) => searchText.includes(boundary + prefix)),
   );
 }

@@ -20,6 +20,8 @@ function createOptions({ html, pageSize }: PrintDocument): FilePrintOptions {
   return {
     html,
     ...pageSize,
+    // Android would otherwise apply the system font scale, and rows would overflow their page.
+    textZoom: 100,
     margins: { top: margin, right: margin, bottom: margin, left: margin },
   };
 }
@@ -38,8 +40,7 @@ export const devicePrinter: Printer = {
   },
 
   async renderPdf(printable) {
-    // Without textZoom, Android applies the system font scale and rows overflow their page.
-    const { uri } = await printToFileAsync({ ...createOptions(printable), textZoom: 100 });
+    const { uri } = await printToFileAsync(createOptions(printable));
     return uri;
   },
 };

@@ -1,15 +1,22 @@
 export interface Cooldown {
-  isActive(): boolean;
-  /** Starts the cooldown, or extends one that is active. */
-  restart(): void;
+  start(): void;
+  /** Returns true if the tap falls into the cooldown, which it then extends. */
+  absorbTap(): boolean;
 }
 
 export function createCooldown(durationMs: number): Cooldown {
   let endTime = -Infinity;
+
+  function start(): void {
+    endTime = performance.now() + durationMs;
+  }
+
   return {
-    isActive: () => performance.now() < endTime,
-    restart() {
-      endTime = performance.now() + durationMs;
+    start,
+    absorbTap() {
+      const isActive = performance.now() < endTime;
+      if (isActive) start();
+      return isActive;
     },
   };
 }

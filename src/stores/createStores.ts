@@ -28,11 +28,11 @@ export interface Stores {
   /** The filter of the Supplies tab, which Overview and reminder taps also set. */
   itemFilter: StoreApi<ItemFilter>;
   calendar: StoreApi<{ today: IsoDate }>;
-  /** Active just after an item is used up, when another row has moved under the user's finger. */
-  consumeCooldown: Cooldown;
+  /** Active just after a row is used up or hidden, when the next one has moved under the user's finger. */
+  rowShiftCooldown: Cooldown;
 }
 
-const CONSUME_COOLDOWN_MS = 600;
+const ROW_SHIFT_COOLDOWN_MS = 800;
 
 export function createStores(services: Services): Stores {
   const context = { services, database: createDatabase(services.openDatabase) };
@@ -48,7 +48,7 @@ export function createStores(services: Services): Stores {
     checklist: createChecklistStore(context),
     reminders: createReminderStore(context, { inventory, settings, i18n }),
     feedback: createFeedbackStore(),
-    consumeCooldown: createCooldown(CONSUME_COOLDOWN_MS),
+    rowShiftCooldown: createCooldown(ROW_SHIFT_COOLDOWN_MS),
     itemFilter: createStore(() => EMPTY_ITEM_FILTER),
     calendar: createStore(() => ({ today: formatIsoDate(services.clock.getNow()) })),
   };

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface Message {
   text: string;
   undo?: () => Promise<unknown>;
+  /** The window y of a tap that may be repeated. The message keeps clear of it. */
+  tapY?: number;
 }
 
 export interface DialogRequest {
@@ -21,6 +23,10 @@ interface OpenDialog extends DialogRequest {
 export interface FeedbackState {
   message: Message | null;
   dialog: OpenDialog | null;
+  /** Counts every visible dialog, including those that screens render themselves. */
+  openDialogCount: number;
+  /** Returns the function that unregisters the dialog. */
+  registerOpenDialog(): () => void;
   showMessage(message: Message): void;
   dismissMessage(): void;
   /** Resolves to true if the user confirms. */
@@ -31,8 +37,14 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
   return createStore((set, get) => ({
     message: null,
     dialog: null,
+    openDialogCount: 0,
     showMessage: (message) => set({ message }),
     dismissMessage: () => set({ message: null }),
+
+    registerOpenDialog() {
+      set({ openDialogCount: get().openDialogCount + 1 });
+      return () => set({ openDialogCount: get().openDialogCount - 1 });
+    },
 
     showDialog(request) {
       get().dialog?.close(false);

@@ -71,7 +71,16 @@ test('deletes a custom entry', async () => {
 test('without members, an automatic entry is missing and links to the household', async () => {
   await launchChecklist({ members: [], items: [createItem()] });
 
-  await pressButton(/^Food for 10 days: Missing/);
+  await pressButton(/^Food for 10 days, .*, Missing$/);
 
   expect(screen).toHavePathname('/household');
+});
+
+test('a double tap on Hide spares the entry that moves under the finger', async () => {
+  await launchChecklist();
+
+  await pressButton('Hide Torch');
+  await pressButton('Hide Spare batteries');
+
+  expect(screen.getByText('Spare batteries')).toBeOnTheScreen();
 });

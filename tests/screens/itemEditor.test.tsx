@@ -56,6 +56,37 @@ describe('a new item', () => {
     ]);
   });
 
+  test('drops a suggested weight when the size changes', async () => {
+    await openNewItem();
+    await fillFields({ Name: 'pa' });
+    await pressButton(/^Pasta, dry/);
+    expect(screen.getByText('Weight 500 g')).toBeOnTheScreen();
+
+    await fillFields({ 'Pack size': '250' });
+
+    expect(screen.getByText('Weight, barcode, note')).toBeOnTheScreen();
+  });
+
+  test('offers ml for an implausible size in litres', async () => {
+    await openNewItem();
+    await pressControl('radio', 'Water');
+    await fillFields({ 'Bottle size': '750' });
+
+    await pressButton('Use 750 ml');
+
+    expect(screen.getByText('0.75 l in total')).toBeOnTheScreen();
+  });
+
+  test('Save ends a run of "Save, add next" without errors', async () => {
+    await openNewItem();
+    await fillFields(OATS_INPUT);
+    await pressButton('Save, add next');
+
+    await pressButton('Save');
+
+    expect(screen).toHavePathname('/supplies');
+  });
+
   test('shows its total and its effect on the days', async () => {
     await openNewItem(createSampleHousehold());
 

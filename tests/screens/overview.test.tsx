@@ -67,7 +67,7 @@ test('the forecast names the next drop and its cause', async () => {
 });
 
 test('the forecast says so when nothing drops', async () => {
-  await launchApp(createHousehold({ items: [createItem()] }));
+  await launchApp(createHousehold({ items: [createItem(), createWater({ quantity: 2 })] }));
 
   expect(screen.getByText('No drop within a year')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { combineDateAndTime } from '@/domain/calendarDate';
 
@@ -25,7 +26,7 @@ export function pressButton(name: string | RegExp) {
 }
 
 export function openTab(name: string) {
-  return pressControl('tab', name);
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', new RegExp(`^${name}$`));
 }
 
 export async function fillFields(textsByLabel: Record<string, string>) {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppDialog } from '@/components/feedback/AppDialog';
+import { AppDialog, DIALOG_PADDING } from '@/components/feedback/AppDialog';
 import { Columns } from '@/components/layout/Columns';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/stores/AppProvider';
@@ -51,4 +51,7 @@ export function DateTimeDialog({
   );
 }
 
-const styles = StyleSheet.create({ picker: { alignItems: 'center' } });
+// The iOS wheel needs the dialog's full width on a narrow phone.
+const styles = StyleSheet.create({
+  picker: { alignItems: 'center', marginHorizontal: -DIALOG_PADDING },
+});

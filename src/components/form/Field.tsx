@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import { minHeight, radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
@@ -14,6 +15,7 @@ interface FieldProps {
 
 /** A label above a control, with its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={useFieldStyles().field}>
       <AppText variant="secondary">{label}</AppText>

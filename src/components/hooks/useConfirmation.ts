@@ -6,6 +6,7 @@ interface ConfirmationRequest {
   title: string;
   body: string;
   confirmLabel?: string;
+  isDestructive?: boolean;
 }
 
 /** Returns a function that asks before a destructive step, "Delete" unless named otherwise. */

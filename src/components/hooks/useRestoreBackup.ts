@@ -22,7 +22,7 @@ async function readBackup(file: PickedFile): Promise<Backup> {
 export function useRestoreBackup(): () => Promise<void> {
   const { t } = useTranslation();
   const { fileTransfer } = useServices();
-  const { data, inventory, feedback, i18n } = useStores();
+  const { data, inventory, settings, feedback, i18n } = useStores();
   const { formatLongDate } = useFormatter();
   const requestConfirmation = useConfirmation();
 
@@ -36,6 +36,7 @@ export function useRestoreBackup(): () => Promise<void> {
         date: formatLongDate(formatIsoDate(new Date(backup.exportedAt))),
       }),
       confirmLabel: t('restore.confirm'),
+      isDestructive: settings.getState().settings.onboarded,
     });
     if (!isConfirmed) return;
     await data.getState().restoreData(backup);

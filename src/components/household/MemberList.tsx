@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFailureReporter } from '@/components/hooks/useFailureReporter';
 import { Columns } from '@/components/layout/Columns';
 import { openMemberEditor } from '@/components/navigation';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { MEMBER_TYPES, type Member, type MemberType } from '@/domain/schemas';
 import { useStores } from '@/stores/AppProvider';
 import { useMembers } from '@/stores/selectors';
-import { radius } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/theme';
+
+const MEMBER_ICONS = {
+  adult: { icon: 'person', color: 'primary' },
+  child: { icon: 'happy', color: 'other' },
+} as const;
 
 /** The members, and one button per type that adds a member with a default name and kcal. */
 export function MemberList(): ReactElement {
@@ -54,8 +56,6 @@ export function MemberList(): ReactElement {
 
 function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const [initial = ''] = member.name;
   return (
     <ListRow
       title={member.name}
@@ -64,29 +64,8 @@ function MemberRow({ member }: { member: Member }): ReactElement {
         type: t(`household.type.${member.type}`),
         kcal: member.dailyKcal,
       })}
-      leading={
-        <View style={styles.avatar}>
-          <AppText
-            variant="bodyStrong"
-            color={member.type === 'adult' ? 'primary' : 'other'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {initial.toUpperCase()}
-          </AppText>
-        </View>
-      }
+      leading={<IconTile {...MEMBER_ICONS[member.type]} size={44} />}
       onPress={() => openMemberEditor(member.id)}
     />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  avatar: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 44,
-    minHeight: 44,
-    borderRadius: radius.full,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,6 +23,7 @@ export interface ItemRowProps {
   boxLabel?: string;
   /** Replaces the formatted best-before date. */
   dateLabel?: string;
+  isDisabled?: boolean;
 }
 
 const BADGE_STYLES: Record<ExpiryStatus, Omit<BadgeProps, 'label'>> = {
@@ -33,13 +34,21 @@ const BADGE_STYLES: Record<ExpiryStatus, Omit<BadgeProps, 'label'>> = {
   usedUp: { color: 'onSurfaceVariant' },
 };
 
-export function ItemRow({ item, warningWindow, boxLabel, dateLabel }: ItemRowProps): ReactElement {
+export function ItemRow({
+  item,
+  warningWindow,
+  boxLabel,
+  dateLabel,
+  isDisabled,
+}: ItemRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isStacked = useIsTextEnlarged();
   const { formatDate, formatPacks } = useFormatter();
   const { consumeOne, deleteItem } = useItemActions();
   const reportFailure = useFailureReporter();
+
+  const tapYRef = useRef(0);
 
   const status = getExpiryStatus(item, warningWindow);
   const isUsedUp = status === 'usedUp';
@@ -48,8 +57,8 @@ export function ItemRow({ item, warningWindow, boxLabel, dateLabel }: ItemRowPro
   const detail = [formatPacks(item), boxLabel].filter(Boolean).join(' · ');
   const spokenParts = [
     item.name,
-    detail,
     badgeLabel,
+    detail,
     (status === 'expired' || status === 'expiring') && t(`item.${status}`),
     isMissingKcal(item) && t('item.missingKcal'),
   ];
@@ -60,6 +69,7 @@ export function ItemRow({ item, warningWindow, boxLabel, dateLabel }: ItemRowPro
         aria-label={spokenParts.filter(Boolean).join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => reportFailure(deleteItem(item))}
+        disabled={isDisabled}
         onPress={() => openItemEditor({ itemId: item.id })}
         style={[styles.summary, !isStacked && styles.flexible]}
       >
@@ -78,7 +88,9 @@ export function ItemRow({ item, warningWindow, boxLabel, dateLabel }: ItemRowPro
         <Touchable
           aria-label={t('item.useOneOf', { name: item.name })}
           hitSlop={(minHeight.touchTarget - minHeight.chip) / 2}
-          onPress={() => reportFailure(consumeOne(item))}
+          disabled={isDisabled}
+          onPressIn={({ nativeEvent }) => (tapYRef.current = nativeEvent.pageY)}
+          onPress={() => reportFailure(consumeOne(item, tapYRef.current))}
           style={[styles.consumeButton, isStacked && styles.stackedButton]}
         >
           <AppText variant="secondaryStrong" color="primary">

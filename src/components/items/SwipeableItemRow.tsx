@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -30,6 +30,7 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
 }: SwipeableItemRowProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   const { deleteItem } = useItemActions();
   const reportFailure = useFailureReporter();
   const { item } = rowProps;
@@ -37,8 +38,10 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
   // The list recycles this view for other items.
   useEffect(() => swipeableRef.current?.reset(), [item.id]);
 
-  function deleteSwipedItem(): void {
-    reportFailure(deleteItem(item).finally(() => swipeableRef.current?.reset()));
+  // reset() moves the row back at once; only close() makes it accept taps again.
+  function restoreRow(): void {
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
   }
 
   return (
@@ -48,9 +51,11 @@ export const SwipeableItemRow = memo(function SwipeableItemRow({
         rightThreshold={DELETE_THRESHOLD}
         dragOffsetFromLeftEdge={UNREACHABLE_DRAG_OFFSET}
         renderRightActions={renderDeleteAction}
-        onSwipeableWillOpen={deleteSwipedItem}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
+        onSwipeableWillOpen={() => reportFailure(deleteItem(item).finally(restoreRow))}
       >
-        <ItemRow {...rowProps} />
+        <ItemRow {...rowProps} isDisabled={isSwiping} />
       </Swipeable>
     </View>
   );

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MessageBar } from '@/components/feedback/MessageBar';
+import { useStores } from '@/stores/AppProvider';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -21,6 +22,10 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { dismissMessage } = useStores().feedback.getState();
+  // An undo pressed here would change a record that the form has already read.
+  useEffect(dismissMessage, [dismissMessage]);
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {header}

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut' | 'onLongPress' | 'disabled'
+  TouchableRippleProps,
+  'style' | 'children' | 'onPress' | 'ref'
 > {
   onPress: () => void;
-  disabled?: boolean;
+
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -42,7 +42,8 @@ export function createBoxDocument({
       name: item.name,
       quantity: formatNumber(item.quantity),
       size: formatSize(item),
-      bestBefore: item.bestBefore === null ? '–' : formatDate(item.bestBefore),
+      bestBefore:
+        item.bestBefore === null || item.quantity === 0 ? '–' : formatDate(item.bestBefore),
     })),
     formatPageLabel: (number, total) => t('sheet.page', { number, total }),
   });

@@ -52,7 +52,7 @@ export function AutomaticEntryRow({
   return (
     <EntryRowFrame entry={entry} label={label}>
       <ListRow
-        aria-label={`${label}: ${statusLabel}, ${formatDetail()}`}
+        aria-label={`${label}, ${formatDetail()}, ${statusLabel}`}
         title={label}
         titleColor={entry.hidden ? 'onSurfaceVariant' : 'onSurface'}
         subtitle={formatDetail()}

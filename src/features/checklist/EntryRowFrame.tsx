@@ -19,14 +19,16 @@ interface EntryRowFrameProps {
 /** Puts an entry's actions beside its row: Hide or Unhide, and Edit for a custom entry. */
 export function EntryRowFrame({ entry, label, children }: EntryRowFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { checklist, feedback } = useStores();
+  const { checklist, feedback, rowShiftCooldown } = useStores();
   const reportFailure = useFailureReporter();
   const isStacked = useIsTextEnlarged();
   const setHidden = (hidden: boolean): Promise<void> =>
     checklist.getState().updateEntry(entry.id, { hidden });
 
   async function hideEntry(): Promise<void> {
+    if (rowShiftCooldown.absorbTap()) return;
     await setHidden(true);
+    rowShiftCooldown.start();
     feedback
       .getState()
       .showMessage({ text: t('checklist.hiddenMessage', { label }), undo: () => setHidden(false) });

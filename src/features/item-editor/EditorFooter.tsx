@@ -33,13 +33,9 @@ export function EditorFooter({ draft, itemForm, actions }: EditorFooterProps): R
   if (isKeyboardVisible && isTextEnlarged) return saveButton;
   return (
     <>
-      {draft.savedName !== undefined && values.name === '' && (
-        <View role="alert" style={styles.confirmation}>
-          <Badge
-            icon="checkmark-circle"
-            color="success"
-            label={t('item.saved', { name: draft.savedName })}
-          />
+      {draft.savedMessage !== undefined && values.name === '' && (
+        <View style={styles.confirmation}>
+          <Badge icon="checkmark-circle" color="success" label={draft.savedMessage} />
         </View>
       )}
       <LiveSummary itemId={draft.itemId} stock={parseDraftStock(values, context)} />

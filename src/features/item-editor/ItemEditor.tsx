@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { StackHeader } from '@/components/layout/ScreenHeader';
 import { navigateBack } from '@/components/navigation';
@@ -35,6 +36,7 @@ export function ItemEditor({ draft, onStartDraft }: ItemEditorProps): ReactEleme
     draft.startsWithScanner ? 'list' : null,
   );
   const { storedItem } = draft;
+  useAnnouncement(draft.savedMessage);
 
   function showForm(scan: ScanResult | null): void {
     if (scan) itemForm.fillFromScan(scan);
@@ -44,7 +46,7 @@ export function ItemEditor({ draft, onStartDraft }: ItemEditorProps): ReactEleme
   if (scannerOrigin !== null) {
     return (
       <Scanner
-        savedName={scannerOrigin === 'list' ? draft.savedName : undefined}
+        savedMessage={scannerOrigin === 'list' ? draft.savedMessage : undefined}
         onFinish={showForm}
         onClose={scannerOrigin === 'list' ? navigateBack : () => showForm(null)}
       />

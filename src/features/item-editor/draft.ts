@@ -10,8 +10,8 @@ export interface Draft {
   values: ItemFormValues;
   focusedField?: keyof ItemFormValues;
   startsWithScanner?: boolean;
-  /** The name of the item that "Save, add next" has just saved. */
-  savedName?: string;
+  /** Confirms the item that "Save, add next" has just saved. */
+  savedMessage?: string;
 }
 
 export type NewDraft = Omit<Draft, 'itemId' | 'storedItem'>;

@@ -5,6 +5,7 @@ import { useLeaveGuard } from '@/components/hooks/useLeaveGuard';
 import { useTaskRunner } from '@/components/hooks/useTaskRunner';
 import { useItemActions } from '@/components/items/useItemActions';
 import { createBatchValues, createEmptyFormValues } from '@/domain/itemForm';
+import { findById } from '@/domain/records';
 import type { Item, ItemFields } from '@/domain/schemas';
 import { useServices, useStores } from '@/stores/AppProvider';
 
@@ -31,6 +32,9 @@ export function useEditorActions(
   const requestConfirmation = useConfirmation();
   const { deleteItem } = useItemActions();
 
+  // The blank form after "Save, add next" has nothing to save, and no errors to show.
+  const isBlankFollowUp = draft.savedMessage !== undefined && !form.formState.isDirty;
+
   function submitForm(onSaved: (fields: ItemFields) => void): void {
     const saveItem = form.handleSubmit(async (fields) => {
       const hadDatedItem = inventory.getState().items.some((item) => item.bestBefore !== null);
@@ -44,23 +48,28 @@ export function useEditorActions(
   }
 
   return {
-    saveAndLeave: () =>
+    saveAndLeave() {
+      if (isBlankFollowUp) return leaveScreen();
       submitForm(({ name }) => {
         feedback.getState().showMessage({ text: t('item.saved', { name }) });
         leaveScreen();
-      }),
+      });
+    },
 
-    saveAndAddNext: () =>
+    saveAndAddNext() {
+      if (isBlankFollowUp) return;
       submitForm(({ name, category, boxId }) => {
-        // An earlier attempt's failure message no longer applies.
-        feedback.getState().dismissMessage();
+        const box = findById(inventory.getState().boxes, boxId);
         onStartDraft({
           values: createEmptyFormValues(category, boxId),
           focusedField: 'name',
           startsWithScanner: scan !== null,
-          savedName: name,
+          savedMessage: box
+            ? t('item.savedInBox', { name, box: box.name })
+            : t('item.saved', { name }),
         });
-      }),
+      });
+    },
 
     startBatch: (item) =>
       runTask('save', async () => {

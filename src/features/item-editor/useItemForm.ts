@@ -28,6 +28,8 @@ export interface ItemForm {
   updateValues(changes: Partial<ItemFormValues>): void;
   fillFromProduct(product: ProductFields): void;
   fillFromScan(scan: ScanResult): void;
+  /** Clears a weight that `fillFromProduct` set, because it belongs to that product's size. */
+  clearSuggestedWeight(): void;
 }
 
 /** Holds the editor's input. It lives above the scanner, so scanning keeps what was typed. */
@@ -50,6 +52,8 @@ export function useItemForm(draft: Draft): ItemForm {
   const [scan, setScan] = useState<ScanResult | null>(null);
   const [isSuggesting, setIsSuggesting] = useState(false);
 
+  const [suggestedWeight, setSuggestedWeight] = useState<string | null>(null);
+
   function updateValues(changes: Partial<ItemFormValues>): void {
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name as keyof ItemFormValues, value, { shouldDirty: true });
@@ -59,8 +63,15 @@ export function useItemForm(draft: Draft): ItemForm {
   }
 
   function fillFromProduct(product: ProductFields): void {
-    updateValues(formatProductValues(product, language));
+    const productValues = formatProductValues(product, language);
+    updateValues(productValues);
+    setSuggestedWeight(productValues.weightGrams);
     form.setFocus('quantity');
+  }
+
+  function clearSuggestedWeight(): void {
+    if (values.weightGrams === suggestedWeight) updateValues({ weightGrams: '' });
+    setSuggestedWeight(null);
   }
 
   function fillFromScan(nextScan: ScanResult): void {
@@ -82,5 +93,6 @@ export function useItemForm(draft: Draft): ItemForm {
     updateValues,
     fillFromProduct,
     fillFromScan,
+    clearSuggestedWeight,
   };
 }

@@ -52,7 +52,7 @@ export function OverviewScreen(): ReactElement {
         missingKcalCount={flaggedItems.missingKcal.length}
       />
       <ExpiringItems items={flaggedItems.expiring} />
-      {hasFigure && <ForecastCard />}
+      {(supply.daysOfSupply ?? 0) > 0 && <ForecastCard />}
     </ScrollScreen>
   );
 }

@@ -79,7 +79,7 @@ export const de: typeof en = {
     failed:
       'Es wurde nichts gelöscht. Prüfe, ob dein Handy freien Speicher hat, und versuch es noch mal.',
     newerVersion:
-      'Sie stammen aus einer neueren Version von Tideover. Es wurde nichts gelöscht. Aktualisiere die App, um sie zu öffnen.',
+      'Deine Daten stammen aus einer neueren Version von Tideover. Es wurde nichts gelöscht. Aktualisiere die App, um sie zu öffnen.',
   },
   firstRun: {
     step: 'Schritt {{number}} von {{total}}',
@@ -123,7 +123,8 @@ export const de: typeof en = {
       child: 'Kind {{number}}',
     },
     memberDetail: '{{type}} · {{kcal, number}} kcal',
-    emptyHint: 'Ein Tipp pro Person genügt. Dann siehst du, wie viel Wasser und Essen ihr braucht.',
+    emptyHint:
+      'Einmal tippen pro Person genügt. Dann siehst du, wie viel Wasser und Essen ihr braucht.',
     need_one: 'Dein Bedarf für {{count}} Tag',
     need_other: 'Dein Bedarf für {{count}} Tage',
     needUnit: {
@@ -165,7 +166,7 @@ export const de: typeof en = {
         body: 'Trag ein, wer bei dir lebt und was im Regal steht. Wir rechnen aus, wie lange es reicht.',
       },
       supplies: {
-        title: 'Jetzt fehlt der Vorrat',
+        title: 'Jetzt fehlt nur noch der Vorrat',
         body: 'Fang mit dem an, was schon im Regal steht. Wir rechnen aus, wie lange es reicht.',
       },
       household: {
@@ -179,11 +180,11 @@ export const de: typeof en = {
     tipBody: 'Für zehn Tage sind es 20 Liter pro Person, und schon drei Tage helfen.',
     expireSoon_one: 'läuft bald ab',
     expireSoon_other: 'laufen bald ab',
-    ofChecklist: 'der Checkliste',
+    ofChecklist: 'Checkliste',
     expiredNote_one: '{{count, number}} abgelaufener Artikel zählt nicht',
     expiredNote_other: '{{count, number}} abgelaufene Artikel zählen nicht',
-    missingKcalNote_one: '{{count, number}} Lebensmittel ohne Kalorien',
-    missingKcalNote_other: '{{count, number}} Lebensmittel ohne Kalorien',
+    missingKcalNote_one: '{{count, number}} Lebensmittel ohne Kalorienangabe',
+    missingKcalNote_other: '{{count, number}} Lebensmittel ohne Kalorienangabe',
     useFirst: 'Zuerst verbrauchen',
     today: 'heute',
     daysLeft_one: 'morgen',
@@ -193,7 +194,7 @@ export const de: typeof en = {
     title: 'Die nächsten 12 Monate',
     nextDrop: 'Nächster Rückgang: {{date}}',
     cause: '{{name}} läuft ab. Vorher {{before}}, danach {{after}}.',
-    noDrop: 'Kein Rückgang im nächsten Jahr',
+    noDrop: 'Kein Rückgang in Sicht',
     steady: 'Dein Vorrat reicht weiter für {{days}}.',
     assumption: 'Vorrat in Tagen, wenn du nichts verbrauchst oder ersetzt.',
     now: 'Jetzt',
@@ -211,9 +212,11 @@ export const de: typeof en = {
     usedUp: 'Aufgebraucht',
     expired: 'abgelaufen',
     expiring: 'läuft bald ab',
-    missingKcal: 'ohne Kalorien',
+    missingKcal: 'ohne Kalorienangabe',
     remaining: '{{name}}: noch {{count, number}} übrig',
+    nowUsedUp: '{{name}} aufgebraucht',
     saved: '{{name}} gespeichert',
+    savedInBox: '{{name}} in {{box}} gespeichert',
     deleted: '{{name}} gelöscht',
   },
   supplies: {
@@ -222,15 +225,15 @@ export const de: typeof en = {
     scan: 'Scannen',
     filter: {
       all: 'Alle',
-      expiring: 'Bald fällig',
+      expiring: 'Läuft ab',
       expired: 'Abgelaufen',
-      missingKcal: 'Ohne Kalorien',
+      missingKcal: 'Kalorien fehlen',
     },
     filterByBox: 'Nach Kiste filtern',
     allBoxes: 'Alle Kisten',
     notice: {
       expired:
-        'Diese Artikel sind über dem Datum und zählen nicht mit. Prüfe sie, bevor du sie verwendest.',
+        'Das Haltbarkeitsdatum ist überschritten. Prüfe diese Artikel, bevor du sie verwendest. Im Vorrat zählen sie nicht mit.',
       missingKcal:
         'Diese Artikel zählen mit 0 kcal. Tippe einen an und trag die Kalorien von der Packung ein.',
     },
@@ -265,20 +268,23 @@ export const de: typeof en = {
       other: 'Taschenlampe, Batterien …',
     },
     suggestionSource: {
-      own: 'Wie deins',
+      own: 'Aus deinem Vorrat',
       typical: 'Richtwert',
     },
     suggestionKcal: {
       g: '{{kcal, number}} kcal je 100 g',
       ml: '{{kcal, number}} kcal je 100 ml',
       l: '{{kcal, number}} kcal je 100 ml',
-      piece: 'je {{kcal, number}} kcal',
+      piece: '{{kcal, number}} kcal je Packung',
     },
     category: 'Kategorie',
     size: {
       pack: 'Packungsinhalt',
-      bottle: 'Flascheninhalt',
+      bottle: 'Inhalt',
     },
+    largeSizeHint: '{{size, number}} Liter in einem Behälter?',
+    useMillilitres: 'Nein, {{size, number}} ml',
+    weightSummary: 'Gewicht {{grams}} g',
     drainedWeightHint: 'Bei Dosen zählt das Abtropfgewicht.',
     unit: 'Einheit',
     quantity: 'Anzahl',
@@ -307,7 +313,8 @@ export const de: typeof en = {
       oneYear: '+1 Jahr',
       twoYears: '+2 Jahre',
     },
-    pastDateHint: 'Über dem Datum: Prüfe es vor dem Verwenden. Es zählt nicht mit.',
+    pastDateHint:
+      'Das Datum ist überschritten, der Artikel zählt nicht mit. Prüfe ihn vor dem Verwenden.',
     chooseBox: 'Kiste wählen',
     moreDetails: 'Mehr Angaben',
     moreDetailsSummary: 'Gewicht, Barcode, Notiz',
@@ -339,7 +346,7 @@ export const de: typeof en = {
       },
       requestable: {
         title: 'Scannen braucht die Kamera',
-        body: 'Sie liest nur Barcodes. Du kannst den Artikel auch selbst eingeben.',
+        body: 'Die Kamera liest nur Barcodes. Du kannst den Artikel auch selbst eingeben.',
       },
       blocked: {
         title: 'Kein Zugriff auf die Kamera',
@@ -360,9 +367,9 @@ export const de: typeof en = {
     location: 'Standort',
     locationPlaceholder: 'Keller, linkes Regal',
     delete: 'Kiste löschen',
-    deleteBody_one: 'Ihr Artikel bleibt erhalten und steht dann unter „Ohne Kiste“.',
+    deleteBody_one: 'Der Artikel darin bleibt erhalten und steht dann unter „Ohne Kiste“.',
     deleteBody_other:
-      'Ihre {{count, number}} Artikel bleiben erhalten und stehen dann unter „Ohne Kiste“.',
+      'Die {{count, number}} Artikel darin bleiben erhalten und stehen dann unter „Ohne Kiste“.',
     deleteEmptyBody: 'Die Kiste ist leer.',
     emptyTitle: 'Gib allem seinen Platz',
     emptyBody:
@@ -370,14 +377,14 @@ export const de: typeof en = {
     needPlace_one: '{{count, number}} Artikel braucht einen Platz',
     needPlace_other: '{{count, number}} Artikel brauchen einen Platz',
     expiredBadge: '{{number, number}} abgelaufen',
-    expiringBadge: '{{number, number}} bald fällig',
+    expiringBadge: '{{number, number}} bald ablaufend',
     ofSupply: 'Vorrat',
     itemUnit_one: 'Artikel',
     itemUnit_other: 'Artikel',
     weight: 'Gewicht',
     weightIncomplete: 'unvollständig',
     shortDays: '{{days, number}} T.',
-    noHousehold: 'Für die Tage fehlt dein Haushalt.',
+    noHousehold: 'Trag deinen Haushalt ein, um die Tage zu sehen.',
     print: 'Drucken',
     savePdf: 'Als PDF',
     contents: 'In dieser Kiste',
@@ -568,7 +575,7 @@ export const de: typeof en = {
     targetDays: {
       title: 'Ziel',
       label: 'Anzahl Tage',
-      body: 'Empfohlen sind möglichst 10 Tage. Schon 3 Tage helfen sehr.',
+      body: 'Empfohlen sind 10 Tage. Schon 3 Tage helfen sehr.',
     },
     warnDays: {
       title: 'Vorwarnzeit',
@@ -602,7 +609,7 @@ export const de: typeof en = {
     confirmTitle_one: '{{count, number}} Artikel durch {{backupCount, number}} ersetzen?',
     confirmTitle_other: '{{count, number}} Artikel durch {{backupCount, number}} ersetzen?',
     confirmBody:
-      'Die Sicherung ist vom {{date}}. Sie ersetzt alle Daten von Tideover auf diesem Handy.',
+      'Die Sicherung ist vom {{date}}. Alle Daten von Tideover auf diesem Handy werden ersetzt.',
     confirm: 'Ersetzen',
     done: 'Sicherung eingespielt',
     invalid: 'Keine gültige Sicherung',
@@ -610,7 +617,7 @@ export const de: typeof en = {
       tooLarge: 'Die Datei ist größer als {{megabytes}} MB.',
       notJson: 'Die Datei ist kein JSON oder unvollständig.',
       otherFormat: 'Die Datei hat nicht das Format einer Tideover-Sicherung.',
-      newerVersion: 'Sie stammt aus einer neueren Version. Aktualisiere zuerst Tideover.',
+      newerVersion: 'Die Sicherung stammt aus einer neueren Version. Aktualisiere zuerst Tideover.',
       invalidValue: '„{{field}}“ fehlt oder ist ungültig.',
       invalidRecord: '{{record}}: „{{field}}“ fehlt oder ist ungültig.',
       duplicateId: '{{record}}: „{{field}}“ kommt doppelt vor.',
@@ -627,7 +634,7 @@ export const de: typeof en = {
     name: 'Name',
     category: 'Kategorie',
     quantity: 'Anzahl',
-    size: 'Größe',
+    size: 'Inhalt',
     unit: 'Einheit',
     kcalPer100: 'kcal je 100 g/ml',
     kcalPerPiece: 'kcal je Stück',
@@ -653,7 +660,7 @@ export const de: typeof en = {
     lookup:
       'Nur das Scannen geht ins Internet. Open Food Facts sieht dabei den Barcode und deine IP-Adresse. Kein Bild verlässt das Handy.',
     deviceBackup:
-      'Auf dem iPhone enthält dein eigenes iCloud-Backup auch die Daten von Tideover. Unter Android bleibt Tideover aus Cloud-Backups heraus.',
+      'Auf dem iPhone enthält dein eigenes iCloud-Backup auch die Daten von Tideover. Unter Android bleibt Tideover aus Cloud-Backups heraus; ein direkter Umzug auf ein neues Handy kann die Daten mitnehmen.',
     credits: 'Quellen',
     foodCredit:
       'Die Richtwerte für Kalorien stammen aus der USDA National Nutrient Database. Die Packungsgrößen sind geschätzt.',

@@ -209,7 +209,9 @@ export const en = {
     expiring: 'expires soon',
     missingKcal: 'no calories entered',
     remaining: '{{name}}: {{count, number}} left',
+    nowUsedUp: '{{name}} used up',
     saved: '{{name}} saved',
+    savedInBox: '{{name}} saved in {{box}}',
     deleted: '{{name}} deleted',
   },
   supplies: {
@@ -267,13 +269,16 @@ export const en = {
       g: '{{kcal, number}} kcal per 100 g',
       ml: '{{kcal, number}} kcal per 100 ml',
       l: '{{kcal, number}} kcal per 100 ml',
-      piece: '{{kcal, number}} kcal each',
+      piece: '{{kcal, number}} kcal per pack',
     },
     category: 'Category',
     size: {
       pack: 'Pack size',
       bottle: 'Bottle size',
     },
+    largeSizeHint: '{{size, number}} litres in one container?',
+    useMillilitres: 'Use {{size, number}} ml',
+    weightSummary: 'Weight {{grams}} g',
     drainedWeightHint: 'For tins, use the drained weight.',
     unit: 'Unit',
     quantity: 'Quantity',
@@ -646,7 +651,7 @@ export const en = {
     lookup:
       'Scanning is the only thing that goes online. Open Food Facts then sees the barcode and your IP address. No picture leaves the phone.',
     deviceBackup:
-      'On an iPhone, your own iCloud device backup includes Tideover’s data. On Android, Tideover stays out of cloud backups.',
+      'On an iPhone, your own iCloud device backup includes Tideover’s data. On Android, Tideover stays out of cloud backups; a direct transfer to a new phone may include it.',
     credits: 'Credits',
     foodCredit:
       'Typical calories come from the USDA National Nutrient Database. Typical pack sizes are estimates.',

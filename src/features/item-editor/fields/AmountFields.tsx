@@ -7,9 +7,10 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useFormatter } from '@/components/hooks/useFormatter';
 import { Columns } from '@/components/layout/Columns';
 import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { isWaterByPiece, parseDraftStock } from '@/domain/itemForm';
-import { changeUnit } from '@/domain/itemFormChanges';
-import { LIMITS, UNITS } from '@/domain/schemas';
+import { changeUnit, MIN_MILLILITRE_SIZE } from '@/domain/itemFormChanges';
+import { LIMITS, UNITS, type Unit } from '@/domain/schemas';
 import { calculateItemLitres } from '@/domain/supply';
 import { createThemedStyles } from '@/theme/theme';
 
@@ -25,6 +26,12 @@ export function AmountFields({ itemForm }: ItemFieldProps): ReactElement {
   // A restored water item can have unit g, which then stays visible.
   const units = UNITS.filter((value) => value !== 'g' || category !== 'water' || unit === 'g');
 
+  function selectUnit(nextUnit: Unit): void {
+    if (nextUnit === unit) return;
+    itemForm.updateValues(changeUnit(values, nextUnit));
+    itemForm.clearSuggestedWeight();
+  }
+
   return (
     <>
       <Columns weights={[2, 3.4]}>
@@ -35,6 +42,8 @@ export function AmountFields({ itemForm }: ItemFieldProps): ReactElement {
           requiredText={t('validation.sizeRequired')}
           errorText={t('validation.positiveAmount', { max: LIMITS.amount })}
           inputMode="decimal"
+          nextField="quantity"
+          onChangeText={itemForm.clearSuggestedWeight}
           selectTextOnFocus
         />
         <Field label={t('editor.unit')}>
@@ -42,11 +51,11 @@ export function AmountFields({ itemForm }: ItemFieldProps): ReactElement {
             label={t('editor.unit')}
             segments={units.map((value) => ({ value, label: t(`unit.${value}`) }))}
             selectedValue={unit}
-            onSelect={(nextUnit) => itemForm.updateValues(changeUnit(values, nextUnit))}
+            onSelect={selectUnit}
           />
         </Field>
       </Columns>
-      {category === 'food' && unit === 'g' && <SizeHint />}
+      <SizeHint itemForm={itemForm} />
       <Columns>
         <QuantityField itemForm={itemForm} />
         {category === 'food' && <KcalField itemForm={itemForm} />}
@@ -59,10 +68,28 @@ export function AmountFields({ itemForm }: ItemFieldProps): ReactElement {
   );
 }
 
-function SizeHint(): ReactElement {
+function SizeHint({ itemForm }: ItemFieldProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { category, unit, size } = parseDraftStock(itemForm.values, itemForm.context);
+
+  if (unit === 'l' && size >= MIN_MILLILITRE_SIZE) {
+    const action = {
+      label: t('editor.useMillilitres', { size }),
+      onPress: () => itemForm.updateValues({ unit: 'ml' }),
+    };
+    return (
+      <Notice
+        icon="information-circle"
+        color="warning"
+        text={t('editor.largeSizeHint', { size })}
+        action={action}
+      />
+    );
+  }
+  if (category !== 'food' || unit !== 'g') return null;
   return (
-    <AppText variant="secondary" style={useStyles().sizeHint}>
+    <AppText variant="secondary" style={styles.sizeHint}>
       {t('editor.drainedWeightHint')}
     </AppText>
   );

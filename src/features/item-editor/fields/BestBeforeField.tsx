@@ -73,7 +73,7 @@ export function BestBeforeField({ itemForm }: ItemFieldProps): ReactElement {
           example: formatDateInput(addCalendarMonths(context.today, 12), context.locale),
         })}
         inputMode="decimal"
-        selectTextOnFocus
+
         trailing={trailing}
         style={styles.input}
       />

@@ -32,13 +32,17 @@ export function DetailFields({ itemForm }: ItemFieldProps): ReactElement {
     hasWaterValue || (hasKcalField && values[getKcalFieldName(values.unit)] !== '');
   const mustBeOpen =
     hasCountedValue || Boolean(errors.weightGrams ?? errors.barcode ?? errors.note);
+  const summary =
+    values.weightGrams === ''
+      ? t('editor.moreDetailsSummary')
+      : t('editor.weightSummary', { grams: values.weightGrams });
   // Stays open afterwards, so that the section does not close while its field is being cleared.
   if (mustBeOpen && !isOpen) setIsOpen(true);
 
   return (
     <>
       <Touchable
-        aria-label={t('editor.moreDetails')}
+        aria-label={isOpen ? t('editor.moreDetails') : `${t('editor.moreDetails')}, ${summary}`}
         aria-expanded={isOpen}
         disabled={mustBeOpen}
         onPress={() => setIsOpen(!isOpen)}
@@ -48,7 +52,7 @@ export function DetailFields({ itemForm }: ItemFieldProps): ReactElement {
           <AppText variant="bodyStrong" color="primary">
             {t('editor.moreDetails')}
           </AppText>
-          {!isOpen && <AppText variant="secondary">{t('editor.moreDetailsSummary')}</AppText>}
+          {!isOpen && <AppText variant="secondary">{summary}</AppText>}
         </View>
         {!mustBeOpen && <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />}
       </Touchable>

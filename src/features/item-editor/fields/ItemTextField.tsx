@@ -11,14 +11,29 @@ export interface ItemFieldProps {
 }
 
 type ItemTextFieldProps = ItemFieldProps &
-  Omit<FormTextFieldProps<ItemFormValues, ItemFields>, 'control'>;
+  Omit<FormTextFieldProps<ItemFormValues, ItemFields>, 'control'> & {
+    /** The field that the keyboard's Next key moves to. */
+    nextField?: keyof ItemFormValues;
+  };
 
-export function ItemTextField({ itemForm, ...fieldProps }: ItemTextFieldProps): ReactElement {
+export function ItemTextField({
+  itemForm,
+  nextField,
+  ...fieldProps
+}: ItemTextFieldProps): ReactElement {
+  const nextKeyProps =
+    nextField &&
+    ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => itemForm.form.setFocus(nextField),
+    } as const);
   return (
     <FormTextField
       control={itemForm.form.control}
       autoFocus={itemForm.focusedField === fieldProps.name}
       onFocus={() => itemForm.setIsSuggesting(false)}
+      {...nextKeyProps}
       {...fieldProps}
     />
   );

@@ -20,7 +20,7 @@ export function NameField({
   offersSuggestions,
 }: ItemFieldProps & { offersSuggestions: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { form, values, language } = itemForm;
+  const { values, language } = itemForm;
   return (
     <>
       <ItemTextField
@@ -31,9 +31,7 @@ export function NameField({
         requiredText={t('validation.nameRequired')}
         errorText={t('validation.maxLength', { max: LIMITS.itemNameLength })}
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('size')}
+        nextField="size"
         onChangeText={() => itemForm.setIsSuggesting(offersSuggestions)}
       />
       {itemForm.isSuggesting && <SuggestionList itemForm={itemForm} />}

@@ -33,6 +33,7 @@ export function KcalField({ itemForm }: ItemFieldProps): ReactElement {
       }
       errorText={t('validation.amount', { max: LIMITS.amount })}
       suffix="kcal"
+      nextField="bestBefore"
       inputMode="decimal"
       selectTextOnFocus
     />

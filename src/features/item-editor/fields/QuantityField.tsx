@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RoundButton } from '@/components/ui/RoundButton';
+import { findFirstEmptyField } from '@/domain/itemFormChanges';
 import { parseNumberInput } from '@/domain/numberInput';
 import { LIMITS } from '@/domain/schemas';
 import { spacing } from '@/theme/metrics';
@@ -12,9 +13,16 @@ import { ItemTextField, type ItemFieldProps } from './ItemTextField';
 export function QuantityField({ itemForm }: ItemFieldProps): ReactElement {
   const { t } = useTranslation();
 
+  const { form, focusedField, values } = itemForm;
+
+  // On iOS, autoFocus ignores selectTextOnFocus, so the field is focused by command.
+  useEffect(() => {
+    if (focusedField === 'quantity') form.setFocus('quantity');
+  }, [form, focusedField]);
+
   function stepQuantity(delta: number): void {
     const { min, max } = LIMITS.quantity;
-    const quantity = Math.floor(parseNumberInput(itemForm.values.quantity, itemForm.language) ?? 0);
+    const quantity = Math.floor(parseNumberInput(values.quantity, itemForm.language) ?? 0);
     itemForm.updateValues({ quantity: String(Math.min(max, Math.max(min, quantity + delta))) });
   }
 
@@ -25,6 +33,8 @@ export function QuantityField({ itemForm }: ItemFieldProps): ReactElement {
       label={t('editor.quantity')}
       errorText={t('validation.integer', LIMITS.quantity)}
       inputMode="numeric"
+      autoFocus={false}
+      nextField={findFirstEmptyField(values)}
       selectTextOnFocus
       leading={
         <RoundButton icon="remove" label={t('editor.decrease')} onPress={() => stepQuantity(-1)} />

@@ -23,7 +23,7 @@ import { Viewfinder } from './Viewfinder';
 
 interface ScannerProps {
   /** Confirms the previous item when "Save, add next" returns here. */
-  savedName: string | undefined;
+  savedMessage: string | undefined;
   /** Leads to the form; null for manual entry without a barcode. */
   onFinish: (result: ScanResult | null) => void;
   onClose: () => void;
@@ -48,7 +48,7 @@ export function Scanner(props: ScannerProps): ReactElement {
   );
 }
 
-function ScannerContent({ savedName, onFinish, onClose }: ScannerProps): ReactElement {
+function ScannerContent({ savedMessage, onFinish, onClose }: ScannerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,7 +82,7 @@ function ScannerContent({ savedName, onFinish, onClose }: ScannerProps): ReactEl
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {status === 'granted' ? (
           <Viewfinder
-            savedName={savedName}
+            savedMessage={savedMessage}
             pendingBarcode={isLookingUp ? barcode : null}
             onCancel={cancelLookup}
           />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useAnnouncement } from '@/components/hooks/useAnnouncement';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -9,21 +10,26 @@ import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles, useAppTheme } from '@/theme/theme';
 
 interface ViewfinderProps {
-  savedName: string | undefined;
+  savedMessage: string | undefined;
   /** The code that is being looked up, or null while aiming. */
   pendingBarcode: string | null;
   onCancel: () => void;
 }
 
-export function Viewfinder({ savedName, pendingBarcode, onCancel }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  savedMessage,
+  pendingBarcode,
+  onCancel,
+}: ViewfinderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useAppTheme();
+  useAnnouncement(pendingBarcode === null ? undefined : t('scanner.lookingUp'));
 
   if (pendingBarcode !== null) {
     return (
       <View style={styles.container}>
-        <View role="alert" style={[styles.frame, styles.busyFrame]}>
+        <View style={[styles.frame, styles.busyFrame]}>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
           <AppText variant="bodyStrong" isCentered>
             {t('scanner.lookingUp')}
@@ -41,10 +47,10 @@ export function Viewfinder({ savedName, pendingBarcode, onCancel }: ViewfinderPr
   }
   return (
     <View style={styles.container}>
-      {savedName !== undefined && (
-        <View role="alert" style={styles.caption}>
+      {savedMessage !== undefined && (
+        <View style={styles.caption}>
           <Icon name="checkmark-circle" color="success" />
-          <AppText variant="bodyStrong">{t('item.saved', { name: savedName })}</AppText>
+          <AppText variant="bodyStrong">{savedMessage}</AppText>
         </View>
       )}
       <View style={styles.frame} />
