@@ -93,3 +93,10 @@ test('an abort ends the request before the timeout', async () => {
 
   expect(await lookup(BARCODE, controller.signal)).toBeNull();
 });
+
+test('times out even if reading the body ignores the abort', async () => {
+  const { lookup } = await startServer((response) => response.write('{'), { timeoutMs: 300 });
+  jest.spyOn(Response.prototype, 'json').mockReturnValue(new Promise(() => {}));
+
+  expect(await lookup(BARCODE)).toBeNull();
+});
