@@ -8,6 +8,8 @@ const PHONE_STYLESHEET = `
   body { background: #5B6270; }
   #root { max-width: 430px; margin: 0 auto; overflow: hidden; }
   input, textarea { outline: none; }
+  /* On a phone, a covered screen keeps its layout. Without one, a list measures its rows as 0 high. */
+  #root [aria-hidden=true][style*='display: none'] { display: flex !important; visibility: hidden; }
 `;
 
 export function appendStylesheet(css: string): void {

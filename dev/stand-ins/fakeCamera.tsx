@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { createFakePermission, type FakePermission } from './fakePermission';
 import { BARCODES } from './fakeProductLookup';
 
-export interface FakeCamera extends BarcodeCamera {
+interface FakeCamera extends BarcodeCamera {
   permission: FakePermission;
 }
 

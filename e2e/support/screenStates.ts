@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { chooseFile, fillField, pressButton } from './actions';
 import sampleBackup from '../../dev/data/sampleBackup.json';
 
-export interface ScreenState {
+interface ScreenState {
   name: string;
   url: string;
   /** The steps from `url` to the state. */

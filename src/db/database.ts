@@ -24,7 +24,10 @@ export function createDatabase(openConnection: () => Promise<Connection>): Datab
 
 async function prepareConnection(connection: Connection): Promise<Connection> {
   try {
-    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+    // Every row is read at start, and larger pages need fewer reads. The size applies to a new file.
+    await connection.execAsync(
+      'PRAGMA page_size = 32768; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+    );
     await migrateDatabase(connection);
     return connection;
   } catch (error) {

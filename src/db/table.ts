@@ -9,7 +9,7 @@ export interface Table<Row> {
 type BindableRow<Row> = Record<keyof Row, SqlValue | boolean>;
 
 /** SQLite stores a boolean as 0 or 1. */
-export type StoredRow<Row> = {
+type StoredRow<Row> = {
   [Field in keyof Row]: Row[Field] extends boolean ? 0 | 1 : Row[Field];
 };
 

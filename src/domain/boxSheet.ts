@@ -6,7 +6,7 @@ export interface PageSize {
   height: number;
 }
 
-export interface BoxSheetRow {
+interface BoxSheetRow {
   name: string;
   quantity: string;
   size: string;
@@ -14,7 +14,7 @@ export interface BoxSheetRow {
 }
 
 /** The content of a printed box list, already translated and formatted. */
-export interface BoxSheet {
+interface BoxSheet {
   language: Language;
   pageSize: PageSize;
   title: string;

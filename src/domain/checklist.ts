@@ -24,7 +24,7 @@ const BUILT_IN_IDS = {
 export type ManualEntryId = (typeof BUILT_IN_IDS)[Exclude<ChecklistSection, Resource>][number];
 export type ResourceStatus = 'met' | 'partial' | 'missing';
 
-export interface ChecklistCompletion {
+interface ChecklistCompletion {
   doneCount: number;
   visibleCount: number;
   /** 0 to 100. */

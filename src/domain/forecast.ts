@@ -14,7 +14,7 @@ export interface ForecastPoint {
   daysOfSupply: number | null;
 }
 
-export interface ForecastStep extends ForecastPoint {
+interface ForecastStep extends ForecastPoint {
   /** The expiring item that contributes most to the drop; null on the first step. */
   causeItem: Item | null;
 }

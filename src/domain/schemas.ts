@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isValidIsoDate } from './calendarDate';
 
-export interface NumberRange {
+interface NumberRange {
   min: number;
   max: number;
 }
@@ -50,7 +50,7 @@ function createTextSchema(minLength: number, maxLength: number): v.GenericSchema
   );
 }
 
-export function createIntegerSchema({ min, max }: NumberRange): v.GenericSchema<number> {
+function createIntegerSchema({ min, max }: NumberRange): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
@@ -62,7 +62,7 @@ export const timestampSchema = v.pipe(
   v.isoTimestamp(),
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
-export const amountSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(LIMITS.amount));
+const amountSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(LIMITS.amount));
 export const positiveAmountSchema = v.pipe(amountSchema, v.gtValue(0));
 
 export const memberSchema = v.object({

@@ -3,30 +3,29 @@ import { createItem, createMember, createWater, TODAY } from '../../tests/suppor
 
 const TWO_ADULTS = [createMember(), createMember()];
 
+function createSupply(
+  totalKcal,
+  totalLitres,
+  [foodDays, waterDays, daysOfSupply],
+  limitingResource,
+) {
+  return { totalKcal, totalLitres, foodDays, waterDays, daysOfSupply, limitingResource };
+}
+
 test('food and water meet the target together', () => {
   const items = [createItem({ quantity: 10 }), createWater({ quantity: 20 })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 40,
-    daysOfSupply: 10,
-    foodDays: 10,
-    waterDays: 10,
-    limitingResource: null,
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 40, [10, 10, 10], null),
+  );
 });
 
 test('water limits', () => {
   const items = [createItem({ quantity: 10 }), createWater({ quantity: 10 })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 20,
-    daysOfSupply: 5,
-    foodDays: 10,
-    waterDays: 5,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 20, [10, 5, 5], 'water'),
+  );
 });
 
 test('a child raises both needs', () => {
@@ -38,40 +37,21 @@ test('a child raises both needs', () => {
       [...TWO_ADULTS, createMember({ type: 'child', dailyKcal: 1500 })],
       TODAY,
     ),
-  ).toEqual({
-    totalKcal: 40000,
-    totalLitres: 40,
-    daysOfSupply: 6,
-    foodDays: 7,
-    waterDays: 6,
-    limitingResource: 'water',
-  });
+  ).toEqual(createSupply(40000, 40, [7, 6, 6], 'water'));
 });
 
 test('no members gives no figure', () => {
   const items = [createItem({ quantity: 10 }), createWater({ quantity: 20 })];
 
-  expect(calculateSupply(items, [], TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 40,
-    daysOfSupply: null,
-    foodDays: null,
-    waterDays: null,
-    limitingResource: null,
-  });
+  expect(calculateSupply(items, [], TODAY)).toEqual(
+    createSupply(40000, 40, [null, null, null], null),
+  );
 });
 
 test('no items gives zero days', () => {
   const items = [];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 0,
-    totalLitres: 0,
-    daysOfSupply: 0,
-    foodDays: 0,
-    waterDays: 0,
-    limitingResource: null,
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(createSupply(0, 0, [0, 0, 0], null));
 });
 
 test('an item counts on its best-before date', () => {
@@ -80,14 +60,9 @@ test('an item counts on its best-before date', () => {
     createWater({ quantity: 20, bestBefore: '2027-01-11' }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 40,
-    daysOfSupply: 10,
-    foodDays: 10,
-    waterDays: 10,
-    limitingResource: null,
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 40, [10, 10, 10], null),
+  );
 });
 
 test('an item is excluded the day after', () => {
@@ -96,14 +71,9 @@ test('an item is excluded the day after', () => {
     createWater({ quantity: 20, bestBefore: '2027-01-10' }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 0,
-    daysOfSupply: 0,
-    foodDays: 10,
-    waterDays: 0,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 0, [10, 0, 0], 'water'),
+  );
 });
 
 test('forty rows of 0.7 l make exactly 28 l', () => {
@@ -111,27 +81,17 @@ test('forty rows of 0.7 l make exactly 28 l', () => {
     createItem({ quantity: 10 }),
   );
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 28,
-    daysOfSupply: 7,
-    foodDays: 10,
-    waterDays: 7,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 28, [10, 7, 7], 'water'),
+  );
 });
 
 test('360 bottles of 0.7 l make exactly 252 l', () => {
   const items = [createItem({ quantity: 100 }), createWater({ quantity: 360, size: 0.7 })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 400000,
-    totalLitres: 252,
-    daysOfSupply: 63,
-    foodDays: 100,
-    waterDays: 63,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(400000, 252, [100, 63, 63], 'water'),
+  );
 });
 
 test('unit l multiplies kcalPer100 by 10', () => {
@@ -140,14 +100,9 @@ test('unit l multiplies kcalPer100 by 10', () => {
     createWater({ quantity: 20 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 16560,
-    totalLitres: 40,
-    daysOfSupply: 4,
-    foodDays: 4,
-    waterDays: 10,
-    limitingResource: 'food',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(16560, 40, [4, 10, 4], 'food'),
+  );
 });
 
 test('unit piece ignores size', () => {
@@ -156,14 +111,9 @@ test('unit piece ignores size', () => {
     createWater({ quantity: 20 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 9600,
-    totalLitres: 40,
-    daysOfSupply: 2,
-    foodDays: 2,
-    waterDays: 10,
-    limitingResource: 'food',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(9600, 40, [2, 10, 2], 'food'),
+  );
 });
 
 test('unit g ignores kcalPerPiece', () => {
@@ -172,27 +122,17 @@ test('unit g ignores kcalPerPiece', () => {
     createWater({ quantity: 20 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 0,
-    totalLitres: 40,
-    daysOfSupply: 0,
-    foodDays: 0,
-    waterDays: 10,
-    limitingResource: 'food',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(0, 40, [0, 10, 0], 'food'),
+  );
 });
 
 test('a drink without waterLitresPerUnit adds no water', () => {
   const items = [createItem({ quantity: 12, size: 1, unit: 'l', kcalPer100: 46 })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 5520,
-    totalLitres: 0,
-    daysOfSupply: 0,
-    foodDays: 1,
-    waterDays: 0,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(5520, 0, [1, 0, 0], 'water'),
+  );
 });
 
 test('a drink with waterLitresPerUnit adds kcal and water', () => {
@@ -200,14 +140,9 @@ test('a drink with waterLitresPerUnit adds kcal and water', () => {
     createItem({ quantity: 12, size: 1, unit: 'l', kcalPer100: 46, waterLitresPerUnit: 1 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 5520,
-    totalLitres: 12,
-    daysOfSupply: 1,
-    foodDays: 1,
-    waterDays: 3,
-    limitingResource: 'food',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(5520, 12, [1, 3, 1], 'food'),
+  );
 });
 
 test('water in ml', () => {
@@ -216,14 +151,9 @@ test('water in ml', () => {
     createWater({ quantity: 24, size: 330, unit: 'ml' }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 7.92,
-    daysOfSupply: 1,
-    foodDays: 10,
-    waterDays: 1,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 7.92, [10, 1, 1], 'water'),
+  );
 });
 
 test('water by the piece uses waterLitresPerUnit', () => {
@@ -232,14 +162,9 @@ test('water by the piece uses waterLitresPerUnit', () => {
     createWater({ quantity: 2, size: 1, unit: 'piece', waterLitresPerUnit: 10 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 20,
-    daysOfSupply: 5,
-    foodDays: 10,
-    waterDays: 5,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 20, [10, 5, 5], 'water'),
+  );
 });
 
 test('water in l is not counted twice', () => {
@@ -248,27 +173,17 @@ test('water in l is not counted twice', () => {
     createWater({ quantity: 10, waterLitresPerUnit: 2 }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 20,
-    daysOfSupply: 5,
-    foodDays: 10,
-    waterDays: 5,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 20, [10, 5, 5], 'water'),
+  );
 });
 
 test('water in g is read as ml', () => {
   const items = [createItem({ quantity: 10 }), createWater({ quantity: 8, size: 500, unit: 'g' })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 4,
-    daysOfSupply: 1,
-    foodDays: 10,
-    waterDays: 1,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 4, [10, 1, 1], 'water'),
+  );
 });
 
 test('kcal count in every category', () => {
@@ -277,27 +192,17 @@ test('kcal count in every category', () => {
     createItem({ category: 'other', quantity: 5, size: 200, bestBefore: null }),
   ];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 12000,
-    totalLitres: 40,
-    daysOfSupply: 3,
-    foodDays: 3,
-    waterDays: 10,
-    limitingResource: 'food',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(12000, 40, [3, 10, 3], 'food'),
+  );
 });
 
 test('quantity 0 adds nothing', () => {
   const items = [createItem({ quantity: 10 }), createWater({ quantity: 0 })];
 
-  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual({
-    totalKcal: 40000,
-    totalLitres: 0,
-    daysOfSupply: 0,
-    foodDays: 10,
-    waterDays: 0,
-    limitingResource: 'water',
-  });
+  expect(calculateSupply(items, TWO_ADULTS, TODAY)).toEqual(
+    createSupply(40000, 0, [10, 0, 0], 'water'),
+  );
 });
 
 test('the limiting resource comes from the unfloored days', () => {

@@ -36,7 +36,7 @@ const LITRES_PER_PERSON_PER_DAY = 2;
 /** Amounts are summed as integer millionths, so floating-point residue never costs a day. */
 const FIXED_POINT_SCALE = 1_000_000;
 
-export function toFixedPoint(amount: number): number {
+function toFixedPoint(amount: number): number {
   return Math.round(amount * FIXED_POINT_SCALE);
 }
 

@@ -25,10 +25,9 @@ const TABLE: Table<Item> = {
   },
 };
 
-/** Returns all items in display order. SQLite lacks the name collation, so it only presorts. */
+/** Returns all items in display order. They are sorted here, because SQLite lacks the name collation. */
 export async function selectItems(connection: Connection): Promise<Item[]> {
-  const orderBy = 'quantity = 0, best_before NULLS LAST, name';
-  return sortItems(await selectRows(connection, TABLE, orderBy));
+  return sortItems(await selectRows(connection, TABLE));
 }
 
 export function upsertItems(connection: Connection, items: readonly Item[]): Promise<void> {

@@ -4,7 +4,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-nati
 import { createTint, DARK_PALETTE, LIGHT_PALETTE, type ColorName, type Palette } from './palette';
 import { ENLARGED_FONT_SCALE } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Palette };
+type AppTheme = MD3Theme & { colors: Palette };
 
 function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   const { surface } = palette;

@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { Connection } from '@/db/connection';
 
-export interface TestDatabase extends Connection {
+interface TestDatabase extends Connection {
   /** Every statement issued so far. */
   statements: string[];
   /** A statement for which this returns true throws instead of running. */

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { useFailureReporter, type TaskKind } from './useFailureReporter';
 
-export interface TaskRunner {
+interface TaskRunner {
   /** The kind of the task in progress, for showing progress on its control. */
   runningKind: TaskKind | null;
   /** Ignored while another task runs, so a double tap saves once and opens one share sheet. */
