@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseFile, fillField, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
+import sampleBackup from '../dev/data/sampleBackup.json';
 
 const START_URL = '/?today=2027-01-11';
 const SUPPLIES_URL = '/supplies?scenario=sample';
@@ -15,6 +16,12 @@ function getRow(page: Page, name: string) {
 async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function downloadBackup(page: Page) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Backup JSON');
+  return readFile(await (await download).path(), 'utf8');
 }
 
 async function dragLeft(page: Page, name: string, distance: number) {
@@ -135,13 +142,26 @@ test('a short swipe deletes nothing', async ({ page }) => {
 
 test('a downloaded backup restores on a fresh install', async ({ page }) => {
   await page.goto('/settings?scenario=sample');
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Backup JSON');
-  const backup = await readFile(await (await download).path());
+  const backup = await downloadBackup(page);
 
   await page.goto(START_URL);
   await chooseFile(page, 'Restore from a backup', backup);
   await pressButton(page, 'Replace');
 
   await expect(page.getByRole('img', { name: '7 days of supply, target 10' })).toBeVisible();
+});
+
+test("a number with 17 digits survives expo-sqlite's own SQLite build", async ({ page }) => {
+  const items = sampleBackup.items.map((item, index) => ({
+    ...item,
+    weightGrams: 1000 / (index + 7),
+  }));
+  await page.goto('/settings?scenario=empty');
+  await chooseFile(page, 'Restore JSON', JSON.stringify({ ...sampleBackup, items }));
+  await pressButton(page, 'Replace');
+  await page.getByText('Backup restored').waitFor();
+
+  const backup = JSON.parse(await downloadBackup(page));
+
+  expect(backup.items).toEqual(expect.arrayContaining(items));
 });

@@ -1,5 +1,5 @@
 import type { Connection } from '@/db/connection';
-import { buildSelectList, deleteRow, selectRows, upsertRows, type Table } from '@/db/table';
+import { buildSelectList, deleteRow, upsertRows, type Table } from '@/db/table';
 import { sortItems } from '@/domain/itemOrder';
 import { LIMITS, type Item } from '@/domain/schemas';
 
@@ -25,9 +25,23 @@ const TABLE: Table<Item> = {
   },
 };
 
-/** Returns all items in display order. They are sorted here, because SQLite lacks the name collation. */
+const REAL_FIELDS = ['size', 'kcalPer100', 'kcalPerPiece', 'waterLitresPerUnit', 'weightGrams'];
+
+/** The arguments of json_object() for one item. It rounds a REAL to 15 digits; quote() is exact. */
+const JSON_OBJECT_ARGUMENTS = Object.entries(TABLE.columns)
+  .map(([field, column]) => {
+    const value = REAL_FIELDS.includes(field) ? `json(lower(quote(${column})))` : column;
+    return `'${field}', ${value}`;
+  })
+  .join(', ');
+
+/** Returns all items in display order. One JSON value loads faster than 16 values per row. */
 export async function selectItems(connection: Connection): Promise<Item[]> {
-  return sortItems(await selectRows(connection, TABLE));
+  const [row] = await connection.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object(${JSON_OBJECT_ARGUMENTS})) AS json FROM items`,
+    [],
+  );
+  return sortItems(JSON.parse(row?.json ?? '[]'));
 }
 
 export function upsertItems(connection: Connection, items: readonly Item[]): Promise<void> {

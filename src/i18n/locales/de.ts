@@ -220,7 +220,7 @@ export const de: typeof en = {
     deleted: '{{name}} gelöscht',
   },
   supplies: {
-    search: 'Vorrat durchsuchen',
+    search: 'Suchen',
     clearSearch: 'Suche leeren',
     scan: 'Scannen',
     filter: {
