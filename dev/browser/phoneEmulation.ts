@@ -5,7 +5,7 @@ import { BackHandler, Dimensions } from 'react-native';
 import '@/theme/typography';
 
 const PHONE_STYLESHEET = `
-  body { background: #5B6270; }
+  body { background: #5B6270 !important; }
   #root { max-width: 430px; margin: 0 auto; overflow: hidden; }
   input, textarea { outline: none; }
   /* On a phone, a covered screen keeps its layout. Without one, a list measures its rows as 0 high. */
