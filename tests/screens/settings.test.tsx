@@ -87,6 +87,15 @@ test('a refusal names the record and the field', async () => {
   expect(screen.getByText('Item 2: “quantity” is missing or not valid.')).toBeOnTheScreen();
 });
 
+test('a file that cannot be read as text is refused as not JSON', async () => {
+  const file = offerFile(await launchSettings(), '');
+  file.readText.mockRejectedValue(new Error('Simulated invalid UTF-8'));
+
+  await pressButton('Restore JSON');
+
+  expect(screen.getByText('The file is not JSON, or it is incomplete.')).toBeOnTheScreen();
+});
+
 test('an oversized file is refused without being read', async () => {
   const file = offerFile(await launchSettings(), createBackupText(), 40_000_000);
 
