@@ -67,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.lg,
     height: 56,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
   progress: { flex: 1, flexDirection: 'row', gap: 6 },
   segment: {
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outlineVariant,
   },
   completedSegment: { backgroundColor: colors.primary },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   heading: { gap: spacing.sm, marginTop: spacing.md },
-  actions: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));
